@@ -1,0 +1,13 @@
+export const MIN_GOAL_TARGET = 1;
+export const MAX_GOAL_TARGET = 999;
+
+export interface Goal {
+  year: number;
+  targetBooks: number;
+}
+
+export interface GoalProgress {
+  finishedCount: number;
+  /** Null in a year without a goal. */
+  targetBooks: number | null;
+}

@@ -1,0 +1,28 @@
+/** A timer made of timestamps, so that it survives backgrounding and a restart. */
+export interface ReadingTimer {
+  bookId: string;
+  /** Epoch milliseconds of the first start. */
+  startedAtMs: number;
+  /** Running time before `resumedAtMs`. */
+  accumulatedMs: number;
+  /** Epoch milliseconds of the latest start or resume. Null while paused. */
+  resumedAtMs: number | null;
+}
+
+export function startTimer(bookId: string, nowMs: number): ReadingTimer {
+  return { bookId, startedAtMs: nowMs, accumulatedMs: 0, resumedAtMs: nowMs };
+}
+
+export function getElapsedMs(timer: ReadingTimer, nowMs: number): number {
+  if (timer.resumedAtMs === null) return timer.accumulatedMs;
+  // The device clock can be set back while the timer runs.
+  return timer.accumulatedMs + Math.max(0, nowMs - timer.resumedAtMs);
+}
+
+export function pauseTimer(timer: ReadingTimer, nowMs: number): ReadingTimer {
+  return { ...timer, accumulatedMs: getElapsedMs(timer, nowMs), resumedAtMs: null };
+}
+
+export function resumeTimer(timer: ReadingTimer, nowMs: number): ReadingTimer {
+  return { ...timer, resumedAtMs: timer.resumedAtMs ?? nowMs };
+}

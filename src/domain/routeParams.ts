@@ -1,0 +1,19 @@
+import type { BookFields } from './book';
+
+export interface LibraryParams {
+  /** Filters the Library to this shelf. */
+  shelfId?: string;
+}
+
+export interface NewBookParams {
+  prefill?: Partial<BookFields>;
+  shelfIds?: string[];
+  /** Shows "Couldn't reach the catalogue" above the form. */
+  hasLookupFailed?: boolean;
+}
+
+/** The part of Book Detail to open, with the quote or session to bring into view. */
+export interface BookDetailFocus {
+  section: 'quotes' | 'sessions' | 'notes';
+  itemId?: string;
+}

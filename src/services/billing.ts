@@ -1,0 +1,26 @@
+import type { StoreEntitlement } from '@/domain/entitlement';
+
+import type { Unsubscribe } from './system';
+
+export interface Offer {
+  /** The price as the store formats it, with its currency. */
+  displayPrice: string;
+  period: 'month' | 'year';
+  /** Zero when the reader is not eligible for a free trial. */
+  trialDayCount: number;
+}
+
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
+
+/** Each call rejects when the store is unreachable. */
+export interface BillingService {
+  /** Returns null on a device where the subscription is not sold. */
+  getOffer(): Promise<Offer | null>;
+  purchase(): Promise<PurchaseOutcome>;
+  /** Synchronises earlier purchases with the store, which may ask the reader to sign in. */
+  restore(): Promise<void>;
+  getEntitlement(): Promise<StoreEntitlement>;
+  openSubscriptionManagement(): Promise<void>;
+  /** Calls `listener` after a renewal, refund or approval that happened outside the app. */
+  subscribeToUpdates(listener: () => void): Unsubscribe;
+}

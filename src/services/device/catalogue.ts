@@ -1,0 +1,5 @@
+import type { CatalogueClient } from '../catalogue';
+
+export function createDeviceCatalogue(): CatalogueClient {
+  throw new Error('Not implemented');
+}

@@ -1,0 +1,53 @@
+import { Directory, File, FileMode } from 'expo-file-system';
+
+import type { FileService } from '../files';
+
+/** Returns the file at `uri` after creating its directory: the system can purge the cache at any time. */
+function prepareOutputFile(uri: string): File {
+  const file = new File(uri);
+  file.parentDirectory.create({ idempotent: true, intermediates: true });
+  return file;
+}
+
+export function moveFile(inputUri: string, outputUri: string): Promise<void> {
+  return new File(inputUri).move(prepareOutputFile(outputUri), { overwrite: true });
+}
+
+export function createDeviceFiles(
+  coversDirectory: Directory,
+  temporaryDirectory: Directory,
+): FileService {
+  return {
+    coversDirectoryUri: coversDirectory.uri,
+    temporaryDirectoryUri: temporaryDirectory.uri,
+    getDisplayUri: (uri) => uri,
+    async getFileSize(uri) {
+      const file = new File(uri);
+      return file.exists ? file.size : null;
+    },
+    async listFileNames(directoryUri) {
+      const directory = new Directory(directoryUri);
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    },
+    readBytes: async (uri) => new File(uri).bytes(),
+    async readRange(uri, offset, byteCount) {
+      const handle = new File(uri).open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return await handle.readBytes(byteCount);
+      } finally {
+        handle.close();
+      }
+    },
+    readBase64: async (uri) => new File(uri).base64(),
+    writeBytes: async (uri, bytes) => prepareOutputFile(uri).write(bytes),
+    appendBytes: async (uri, bytes) => prepareOutputFile(uri).write(bytes, { append: true }),
+    async deleteFile(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+    async downloadFile(url, outputUri, signal) {
+      await File.downloadFileAsync(url, prepareOutputFile(outputUri), { idempotent: true, signal });
+    },
+  };
+}

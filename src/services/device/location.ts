@@ -1,0 +1,5 @@
+import type { LocationService } from '../location';
+
+export const deviceLocation: LocationService = {
+  getCurrentLocation: async () => ({ outcome: 'unavailable' }),
+};

@@ -1,0 +1,3 @@
+export interface WatchLink {
+  sendSnapshot(snapshotJson: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface WidgetService {
+  writeSnapshot(snapshot: unknown): Promise<void>;
+}
