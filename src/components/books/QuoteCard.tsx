@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Pressable } from '@/components/controls/Pressable';
+import { Text } from '@/components/Text';
+import { SHADOWS } from '@/themes/themes';
+
+interface QuoteCardProps {
+  /** The accessible name. */
+  label: string;
+  caption: string;
+  onPress(): void;
+  /** The quote: a string or `TextSpan` runs. */
+  children: ReactNode;
+}
+
+export function QuoteCard({ label, caption, onPress, children }: QuoteCardProps): ReactNode {
+  return (
+    <Pressable
+      label={label}
+      onPress={onPress}
+      className="gap-2 rounded-cover bg-quoteBackground p-4"
+      style={SHADOWS.paper}
+    >
+      <Text font="italic" color="quoteText">
+        {children}
+      </Text>
+      {caption !== '' && (
+        <Text variant="footnote" color="quoteText" className="opacity-80">
+          {caption}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

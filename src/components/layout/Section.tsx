@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-2">
+      <Text role="heading" variant="overline" color="textSecondary">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, type ButtonVariant } from '@/components/controls/Button';
+import { Text } from '@/components/Text';
+
+import { Overlay } from './Overlay';
+
+export interface DialogText {
+  title: string;
+  message?: string;
+  /** Defaults to "Cancel". Null omits the button. */
+  cancelLabel?: string | null;
+}
+
+export interface DialogProps extends DialogText {
+  buttons: { label: string; variant?: ButtonVariant; onPress(): void }[];
+  onCancel(): void;
+}
+
+export function Dialog({ title, message, cancelLabel, buttons, onCancel }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={title} position="center" onClose={onCancel}>
+      <View
+        className="mx-6 shrink rounded-tabBar border border-divider bg-card"
+        style={{ marginBottom: insets.bottom + 24 }}
+      >
+        <ScrollView
+          className="grow-0"
+          contentContainerClassName="gap-2 p-5"
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          <Text role="heading" variant="heading" align="center" className="mt-1">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          )}
+          <View className="mt-3 gap-2">
+            {buttons.map((button) => (
+              <Button key={button.label} {...button} />
+            ))}
+            {cancelLabel !== null && (
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                onPress={onCancel}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

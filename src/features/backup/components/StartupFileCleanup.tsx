@@ -1,0 +1,3 @@
+export function StartupFileCleanup(): null {
+  return null;
+}

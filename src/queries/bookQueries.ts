@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findBook, findCurrentBook } from '@/database/bookReads';
+import { getLibraryTotals, type LibraryTotals } from '@/database/rowCounts';
+import type { Book } from '@/domain/book';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useBookQuery(bookId: string): UseQueryResult<Book | null> {
+  return useDatabaseQuery(['book', bookId], (database) => findBook(database, bookId));
+}
+
+export function useCurrentBookQuery(): UseQueryResult<Book | null> {
+  return useDatabaseQuery(['currentBook'], findCurrentBook);
+}
+
+export function useLibraryTotalsQuery(): UseQueryResult<LibraryTotals> {
+  return useDatabaseQuery(['libraryTotals'], getLibraryTotals);
+}
