@@ -1,0 +1,36 @@
+import { strToU8 } from 'fflate';
+
+import type { FileService } from '@/services/files';
+import type { PrintService, SharingService } from '@/services/sharing';
+
+export interface FakeSharing extends SharingService {
+  sharedFiles: { name: string; mimeType: string; bytes: Uint8Array }[];
+  sharedTexts: string[];
+}
+
+export function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf('/') + 1);
+}
+
+export function createFakeSharing(files: FileService): FakeSharing {
+  const sharing: FakeSharing = {
+    sharedFiles: [],
+    sharedTexts: [],
+    async shareFile(uri, mimeType) {
+      sharing.sharedFiles.push({
+        name: getFileName(uri),
+        mimeType,
+        bytes: await files.readBytes(uri),
+      });
+    },
+    async shareText(text) {
+      sharing.sharedTexts.push(text);
+    },
+  };
+  return sharing;
+}
+
+/** Writes the HTML itself in place of a PDF, so that it can be inspected. */
+export function createFakePrinting(files: FileService): PrintService {
+  return { writePdf: (html, outputUri) => files.writeBytes(outputUri, strToU8(html)) };
+}

@@ -1,0 +1,3 @@
+import initializeSqlite from './sqlite/index.mjs';
+
+globalThis.initializeSqlite = initializeSqlite;
