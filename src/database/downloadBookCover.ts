@@ -1,0 +1,20 @@
+import { deleteCoverFiles, downloadCover, type CoverServices } from '@/services/coverFiles';
+
+import { setDownloadedCover } from './coverRepository';
+import type { Database } from './schema';
+
+/** Downloads `coverUrl` for the book and returns whether it became its cover. Leaves no unused file. */
+export async function downloadBookCover(
+  context: CoverServices & { database: Database },
+  bookId: string,
+  coverUrl: string,
+): Promise<boolean> {
+  const coverPath = await downloadCover(context, coverUrl);
+  let isCoverSet = false;
+  try {
+    isCoverSet = await setDownloadedCover(context.database, { bookId, coverUrl, coverPath });
+    return isCoverSet;
+  } finally {
+    if (!isCoverSet) await deleteCoverFiles(context.files, [coverPath]);
+  }
+}
