@@ -70,3 +70,79 @@ export async function replaceBookShelves(
     )
     .execute();
 }
+
+/** Creates a shelf that holds `bookIds`, after the existing shelves. */
+export function createShelf(
+  context: WriteContext,
+  name: string,
+  bookIds: string[] = [],
+): Promise<Shelf> {
+  return context.database.transaction().execute(async (transaction) => {
+    const [shelf] = await appendShelves(transaction, context, [name]);
+    if (shelf === undefined) throw new Error(`appendShelves returned no shelf for name "${name}"`);
+    await addBooksToShelf({ ...context, database: transaction }, { shelfId: shelf.id, bookIds });
+    return shelf;
+  });
+}
+
+export async function renameShelf(
+  { database }: WriteContext,
+  { shelfId, name }: { shelfId: string; name: string },
+): Promise<void> {
+  await database
+    .updateTable('shelves')
+    .set({ name: collapseWhitespace(name), nameKey: getShelfNameKey(name) })
+    .where('id', '=', shelfId)
+    .execute();
+}
+
+/** Deletes the shelf and its `bookShelves` rows. Its books remain. */
+export async function deleteShelf({ database }: WriteContext, shelfId: string): Promise<void> {
+  await database.deleteFrom('shelves').where('id', '=', shelfId).execute();
+}
+
+/** Sets the `sortIndex` of each shelf to its index in `shelfIds`. */
+export async function reorderShelves(
+  { database }: WriteContext,
+  shelfIds: string[],
+): Promise<void> {
+  await sql`
+    update shelves set sortIndex = entry.key
+    from json_each(${JSON.stringify(shelfIds)}) as entry
+    where shelves.id = entry.value
+  `.execute(database);
+}
+
+interface ShelfBooks {
+  shelfId: string;
+  bookIds: string[];
+}
+
+/** Adds each of `bookIds` that is not on the shelf yet. */
+export async function addBooksToShelf(
+  { database }: WriteContext,
+  { shelfId, bookIds }: ShelfBooks,
+): Promise<void> {
+  await database
+    .insertInto('bookShelves')
+    .orIgnore()
+    .columns(['bookId', 'shelfId'])
+    .expression(
+      database
+        .selectFrom('books')
+        .select(['id', sql.val(shelfId).as('shelfId')])
+        .where('id', 'in', selectValues(bookIds)),
+    )
+    .execute();
+}
+
+export async function removeBooksFromShelf(
+  { database }: WriteContext,
+  { shelfId, bookIds }: ShelfBooks,
+): Promise<void> {
+  await database
+    .deleteFrom('bookShelves')
+    .where('shelfId', '=', shelfId)
+    .where('bookId', 'in', selectValues(bookIds))
+    .execute();
+}
