@@ -8,29 +8,25 @@ export interface FakeSharing extends SharingService {
   sharedTexts: string[];
 }
 
-export function getFileName(uri: string): string {
-  return uri.slice(uri.lastIndexOf('/') + 1);
-}
-
 export function createFakeSharing(files: FileService): FakeSharing {
   const sharing: FakeSharing = {
     sharedFiles: [],
     sharedTexts: [],
-    async shareFile(uri, mimeType) {
-      sharing.sharedFiles.push({
-        name: getFileName(uri),
-        mimeType,
-        bytes: await files.readBytes(uri),
-      });
+    async shareFile(uri, { fileName, mimeType }) {
+      sharing.sharedFiles.push({ name: fileName, mimeType, bytes: await files.readBytes(uri) });
     },
     async shareText(text) {
       sharing.sharedTexts.push(text);
     },
+    deleteExpiredFiles: async () => {},
   };
   return sharing;
 }
 
-/** Writes the HTML itself in place of a PDF, so that it can be inspected. */
+/** Writes the HTML itself in place of a PDF, so that it can be inspected. Fonts are empty. */
 export function createFakePrinting(files: FileService): PrintService {
-  return { writePdf: (html, outputUri) => files.writeBytes(outputUri, strToU8(html)) };
+  return {
+    readFontBase64: async () => '',
+    writePdf: (html, outputUri) => files.writeBytes(outputUri, strToU8(html)),
+  };
 }
