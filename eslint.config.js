@@ -136,5 +136,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.test.{ts,tsx}', 'tests/**'], ...jestPlugin.configs['flat/recommended'] },
+  {
+    files: ['**/*.test.{ts,tsx}', 'tests/**'],
+    extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }] },
+  },
 ]);

@@ -1,7 +1,11 @@
 import { addDays } from 'date-fns';
 
 import type { StoreEntitlement } from '@/domain/entitlement';
-import type { BillingService, PurchaseOutcome } from '@/services/billing';
+import {
+  StoreUnavailableError,
+  type BillingService,
+  type PurchaseOutcome,
+} from '@/services/billing';
 import type { Clock } from '@/services/system';
 
 import { createFakeControl, type FakeControl } from './fakeControl';
@@ -43,6 +47,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   async function requestState(): Promise<BillingState> {
     const state = control.getValue();
     if (state === 'failing') throw new Error('The fake store is in state "failing"');
+    if (state === 'unavailable') throw new StoreUnavailableError();
     if (state === 'slow') return new Promise(() => {});
     return state;
   }
@@ -52,7 +57,6 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     purchaseControl,
     async getOffer() {
       const state = await requestState();
-      if (state === 'unavailable') return null;
       return {
         displayPrice: '$19.99',
         period: 'year',

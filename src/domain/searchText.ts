@@ -18,6 +18,10 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   þ: 'th',
   æ: 'ae',
   œ: 'oe',
+  // Persian keyboards type their own forms of the Arabic yeh and kaf.
+  '\u06cc': '\u064a',
+  '\u0649': '\u064a',
+  '\u06a9': '\u0643',
 };
 
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
@@ -36,6 +40,10 @@ export function normalizeSearchText(text: string): string {
     .replace(APOSTROPHES, '')
     .normalize('NFC')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+export function hasUnsegmentedScript(text: string): boolean {
+  return text.search(UNSEGMENTED_CHARACTERS) !== -1;
 }
 
 /** Returns `text` as the full-text index stores it. */

@@ -9,7 +9,7 @@ import { useSetting } from '@/stores/useSetting';
 
 import { createI18n } from './createI18n';
 import { createFormatters, type Formatters } from './formatters';
-import { loadDateLocale } from './languageResources';
+import { LANGUAGES } from './languageResources';
 
 interface Localization extends Formatters {
   language: LanguageTag;
@@ -35,7 +35,9 @@ export function LocalizationProvider({ children }: { children: ReactNode }): Rea
       ...createFormatters(language, i18n.t),
       language,
       firstWeekday:
-        locale.getSystemFirstWeekday() ?? loadDateLocale(language).options?.weekStartsOn ?? 1,
+        locale.getSystemFirstWeekday() ??
+        LANGUAGES[language].loadDateLocale().options?.weekStartsOn ??
+        1,
       isRightToLeft: locale.isRightToLeft(),
     }),
     [i18n, language, locale],

@@ -5,7 +5,7 @@ import { isGenreId } from '@/domain/genres';
 import type { LanguageTag } from '@/domain/languages';
 import { getLocalYear, parseLocalDate, type LocalDate } from '@/domain/localDate';
 
-import { loadDateLocale } from './languageResources';
+import { LANGUAGES } from './languageResources';
 
 export interface Formatters {
   /** Groups thousands and keeps at most one decimal. */
@@ -35,7 +35,8 @@ const WEEKDAY_PATTERNS = { narrow: 'ccccc', wide: 'cccc' };
 const REFERENCE_YEAR = 2023;
 
 export function createFormatters(language: LanguageTag, t: TFunction): Formatters {
-  const locale = loadDateLocale(language);
+  const locale = LANGUAGES[language].loadDateLocale();
+  const [monthDayPattern, datePattern] = LANGUAGES[language].datePatterns;
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
 
@@ -59,11 +60,11 @@ export function createFormatters(language: LanguageTag, t: TFunction): Formatter
       if (minutes === 0) return t('duration.hours', { hours });
       return t('duration.hoursAndMinutes', { hours, minutes });
     },
-    formatDate: (date) => formatPattern(parseLocalDate(date), 'PP'),
+    formatDate: (date) => formatPattern(parseLocalDate(date), datePattern),
     formatShortDate: (date, today) =>
       formatPattern(
         parseLocalDate(date),
-        getLocalYear(date) === getLocalYear(today) ? 'd MMM' : 'PP',
+        getLocalYear(date) === getLocalYear(today) ? monthDayPattern : datePattern,
       ),
     formatMonth: (monthIndex, width) =>
       formatPattern(new Date(REFERENCE_YEAR, monthIndex), MONTH_PATTERNS[width]),

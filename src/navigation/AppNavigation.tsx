@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { StartupFileCleanup } from '@/features/backup/components/StartupFileCleanup';
 import { EntitlementSync } from '@/features/paywall/components/EntitlementSync';
+import { LayoutDirectionSync } from '@/features/settings/components/LayoutDirectionSync';
 import { WatchSync } from '@/features/watch/components/WatchSync';
 import { WidgetSync } from '@/features/widgets/components/WidgetSync';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -33,6 +34,7 @@ export function AppNavigation(): ReactNode {
     >
       <RootStack />
       <EntitlementSync />
+      <LayoutDirectionSync />
       <WidgetSync />
       <WatchSync />
       <StartupFileCleanup />

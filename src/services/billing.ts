@@ -12,10 +12,21 @@ export interface Offer {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
-/** Each call rejects when the store is unreachable. */
+export type StoreFailure = 'unavailable' | 'unreachable';
+
+export class StoreUnavailableError extends Error {
+  constructor() {
+    super('The subscription is not sold on this device');
+  }
+}
+
+export function getStoreFailure(error: unknown): StoreFailure {
+  return error instanceof StoreUnavailableError ? 'unavailable' : 'unreachable';
+}
+
+/** A call rejects when the store is unreachable, or with `StoreUnavailableError` if there is none. */
 export interface BillingService {
-  /** Returns null on a device where the subscription is not sold. */
-  getOffer(): Promise<Offer | null>;
+  getOffer(): Promise<Offer>;
   purchase(): Promise<PurchaseOutcome>;
   /** Synchronises earlier purchases with the store, which may ask the reader to sign in. */
   restore(): Promise<void>;

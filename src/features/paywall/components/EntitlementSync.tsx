@@ -1,3 +1,32 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { refreshEntitlement } from '@/queries/entitlementRefresh';
+import { useServices } from '@/services/ServicesContext';
+import { useStores } from '@/stores/stores';
+
+/** Refreshes the cached entitlement at launch, on foreground and on a store update. */
 export function EntitlementSync(): null {
+  const services = useServices();
+  const { entitlement } = useStores();
+
+  useEffect(() => {
+    function refreshCache(): void {
+      refreshEntitlement(services, entitlement).catch(() => {
+        // The cached entitlement applies until its deadline.
+      });
+    }
+
+    refreshCache();
+    const unsubscribeFromStore = services.billing.subscribeToUpdates(refreshCache);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refreshCache();
+    });
+    return () => {
+      unsubscribeFromStore();
+      appStateSubscription.remove();
+    };
+  }, [services, entitlement]);
+
   return null;
 }
