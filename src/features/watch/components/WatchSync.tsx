@@ -1,3 +1,8 @@
+import { useInboxSync } from '../hooks/useInboxSync';
+import { useSnapshotSync } from '../hooks/useSnapshotSync';
+
 export function WatchSync(): null {
+  useSnapshotSync();
+  useInboxSync();
   return null;
 }
