@@ -52,15 +52,25 @@ function hasNewProgress(storedBook: Book, changedBook: Book): boolean {
   return hasStarted || storedBook.currentPage !== changedBook.currentPage;
 }
 
+interface BookChange {
+  storedBook: Book;
+  changedBook: Book;
+}
+
+/** Returns `changedBook` with `updatedAt` set to `now`, and `progressAt` too if it has progressed. */
+export function applyChangeTimestamps({ storedBook, changedBook }: BookChange, now: Date): Book {
+  const updatedAt = now.toISOString();
+  const progressAt = hasNewProgress(storedBook, changedBook) ? updatedAt : changedBook.progressAt;
+  return { ...changedBook, progressAt, updatedAt };
+}
+
 /** Replaces `storedBook` with `changedBook`, and updates its timestamps and search entries. */
 export async function writeBookChange(
   transaction: DatabaseTransaction,
-  { storedBook, changedBook }: { storedBook: Book; changedBook: Book },
+  { storedBook, changedBook }: BookChange,
   now: Date,
 ): Promise<Book> {
-  const updatedAt = now.toISOString();
-  const progressAt = hasNewProgress(storedBook, changedBook) ? updatedAt : changedBook.progressAt;
-  const book = { ...changedBook, progressAt, updatedAt };
+  const book = applyChangeTimestamps({ storedBook, changedBook }, now);
 
   const { id, ...columns } = toBookRow(book);
   const { rowId } = await transaction
