@@ -1,4 +1,5 @@
 import { Directory, File, FileMode } from 'expo-file-system';
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileService } from '../files';
 
@@ -26,8 +27,8 @@ export function createDeviceFiles(
       return file.exists ? file.size : null;
     },
     async listFileNames(directoryUri) {
-      const directory = new Directory(directoryUri);
-      return directory.exists ? directory.list().map(({ name }) => name) : [];
+      // Directory.list() blocks the JavaScript thread and creates a native object for each file.
+      return new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : [];
     },
     readBytes: async (uri) => new File(uri).bytes(),
     async readRange(uri, offset, byteCount) {
@@ -41,11 +42,20 @@ export function createDeviceFiles(
     },
     readBase64: async (uri) => new File(uri).base64(),
     writeBytes: async (uri, bytes) => prepareOutputFile(uri).write(bytes),
-    appendBytes: async (uri, bytes) => prepareOutputFile(uri).write(bytes, { append: true }),
-    async deleteFile(uri) {
-      const file = new File(uri);
-      if (file.exists) file.delete();
+    async appendBytes(uri, bytes) {
+      const file = prepareOutputFile(uri);
+      if (!file.exists) file.create();
+      // On iOS, File.write() with `append` raises an Objective-C exception when the disk is full.
+      // A handle rejects instead.
+      const handle = file.open(FileMode.Append);
+      try {
+        await handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
     },
+    // File.delete() blocks the JavaScript thread, and a restore can delete thousands of covers.
+    deleteFile: (uri) => deleteAsync(uri, { idempotent: true }),
     async downloadFile(url, outputUri, signal) {
       await File.downloadFileAsync(url, prepareOutputFile(outputUri), { idempotent: true, signal });
     },

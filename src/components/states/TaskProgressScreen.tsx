@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import type { StackHeaderProps } from '@/components/layout/StackHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+
+const ANNOUNCEMENT_STEP_PERCENT = 25;
+
+interface TaskProgressScreenProps extends StackHeaderProps {
+  /** Describes the running task. */
+  label: string;
+  percent: number;
+  onCancel(): void;
+}
+
+export function TaskProgressScreen({
+  label,
+  percent,
+  onCancel,
+  ...headerProps
+}: TaskProgressScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatList, formatPercent } = useLocalization();
+  const announcedPercent = percent - (percent % ANNOUNCEMENT_STEP_PERCENT);
+  useAnnouncement(formatList([label, formatPercent(announcedPercent)]));
+
+  return (
+    <StackScreen
+      {...headerProps}
+      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
+    >
+      <View className="grow justify-center px-3 py-8">
+        <Text variant="display" align="center">
+          {formatPercent(percent)}
+        </Text>
+        <Text role="heading" variant="heading" align="center">
+          {label}
+        </Text>
+        <ProgressBar percent={percent} label={label} height={6} className="mt-6" />
+      </View>
+    </StackScreen>
+  );
+}
