@@ -1,11 +1,14 @@
+import { sql } from 'kysely';
+
 import type { Book } from '@/domain/book';
-import type { DiaryEntry, Session } from '@/domain/session';
-import { applySession } from '@/domain/sessionRules';
+import { applyPageCount } from '@/domain/bookProgress';
+import type { DiaryEntry, DiaryFields, Session, SessionDraft } from '@/domain/session';
+import { applyEndPageCorrection, applySession } from '@/domain/sessionRules';
 
 import { getBook } from './bookReads';
 import { writeBookChange } from './bookRepository';
 import { getNextRowId, insertRows } from './bulkSql';
-import type { DatabaseTransaction } from './schema';
+import type { DatabaseTransaction, WriteContext } from './schema';
 import { insertSearchEntries } from './searchIndex';
 
 /** Inserts and indexes `entries`. */
@@ -28,5 +31,107 @@ export async function recordSession(
   const storedBook = await getBook(transaction, session.bookId);
   const changedBook = { ...applySession(storedBook, session), progressAt: now.toISOString() };
   await transaction.insertInto('sessions').values(session).execute();
+  return writeBookChange(transaction, { storedBook, changedBook }, now);
+}
+
+/** Stores `draft` as a new session of the book and returns the updated book. */
+export function createSession(
+  { database, clock, ids }: WriteContext,
+  bookId: string,
+  { fields, diary, correctedPageCount }: SessionDraft,
+): Promise<Book> {
+  const now = clock.getNow();
+  const session: Session = { ...fields, id: ids.createId(), bookId, origin: 'phone' };
+
+  return database.transaction().execute(async (transaction) => {
+    if (correctedPageCount !== null) {
+      const storedBook = await getBook(transaction, bookId);
+      const changedBook = applyPageCount(storedBook, correctedPageCount);
+      await writeBookChange(transaction, { storedBook, changedBook }, now);
+    }
+    const book = await recordSession(transaction, session, now);
+    await replaceDiaryEntry(transaction, session.id, diary);
+    return book;
+  });
+}
+
+/** Replaces the session and its diary entry with `draft` and returns the updated book. */
+export function updateSession(
+  { database, clock }: WriteContext,
+  sessionId: string,
+  { fields, diary, correctedPageCount }: SessionDraft,
+): Promise<Book> {
+  return database.transaction().execute(async (transaction) => {
+    const book = await correctBookProgress(
+      transaction,
+      {
+        storedSession: await getSession(transaction, sessionId),
+        endPage: fields.endPage,
+        correctedPageCount,
+      },
+      clock.getNow(),
+    );
+    await transaction.updateTable('sessions').set(fields).where('id', '=', sessionId).execute();
+    await replaceDiaryEntry(transaction, sessionId, diary);
+    return book;
+  });
+}
+
+/** Deletes the session and its diary entry, and undoes the progress that only it had made. */
+export function deleteSession({ database, clock }: WriteContext, sessionId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const storedSession = await getSession(transaction, sessionId);
+    await correctBookProgress(
+      transaction,
+      { storedSession, endPage: storedSession.startPage, correctedPageCount: null },
+      clock.getNow(),
+    );
+    await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  });
+}
+
+function getSession(transaction: DatabaseTransaction, sessionId: string): Promise<Session> {
+  return transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow();
+}
+
+async function replaceDiaryEntry(
+  transaction: DatabaseTransaction,
+  sessionId: string,
+  diary: DiaryFields | null,
+): Promise<void> {
+  await transaction.deleteFrom('diaryEntries').where('sessionId', '=', sessionId).execute();
+  if (diary !== null) await insertDiaryEntries(transaction, [{ ...diary, sessionId }]);
+}
+
+interface ProgressCorrection {
+  storedSession: Session;
+  endPage: number;
+  correctedPageCount: number | null;
+}
+
+async function correctBookProgress(
+  transaction: DatabaseTransaction,
+  { storedSession, endPage, correctedPageCount }: ProgressCorrection,
+  now: Date,
+): Promise<Book> {
+  const storedBook = await getBook(transaction, storedSession.bookId);
+  const { otherSessionsEndPage } = await transaction
+    .selectFrom('sessions')
+    .select(sql<number>`coalesce(max(endPage), 0)`.as('otherSessionsEndPage'))
+    .where('bookId', '=', storedBook.id)
+    .where('id', '<>', storedSession.id)
+    .where('localDate', '>=', storedBook.startedAt ?? '')
+    .where('endPage', '<=', storedBook.currentPage)
+    .whereRef('endPage', '>', 'startPage')
+    .executeTakeFirstOrThrow();
+  const changedBook = applyEndPageCorrection(applyPageCount(storedBook, correctedPageCount), {
+    storedSession,
+    endPage,
+    otherSessionsEndPage,
+  });
   return writeBookChange(transaction, { storedBook, changedBook }, now);
 }

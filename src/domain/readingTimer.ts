@@ -26,3 +26,13 @@ export function pauseTimer(timer: ReadingTimer, nowMs: number): ReadingTimer {
 export function resumeTimer(timer: ReadingTimer, nowMs: number): ReadingTimer {
   return { ...timer, resumedAtMs: timer.resumedAtMs ?? nowMs };
 }
+
+/** A timer that exceeds this duration was probably left running. */
+const MAX_PLAUSIBLE_MINUTES = 6 * 60;
+const MS_PER_MINUTE = 60_000;
+
+/** Returns the whole minutes to store, at least 1, or null if the reader has to enter them. */
+export function getTimerMinutes(timer: ReadingTimer, nowMs: number): number | null {
+  const minutes = Math.max(1, Math.round(getElapsedMs(timer, nowMs) / MS_PER_MINUTE));
+  return minutes > MAX_PLAUSIBLE_MINUTES ? null : minutes;
+}

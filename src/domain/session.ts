@@ -30,3 +30,14 @@ export interface DiaryFields {
 export interface DiaryEntry extends DiaryFields {
   sessionId: string;
 }
+
+/** A session with its diary fields, which are empty if it has no diary entry. */
+export type JournalEntry = Session & DiaryFields;
+
+/** Everything that the session form saves in one transaction. */
+export interface SessionDraft {
+  fields: Omit<Session, 'id' | 'bookId' | 'origin'>;
+  diary: DiaryFields | null;
+  /** Null keeps the book's stored `pageCount`. */
+  correctedPageCount: number | null;
+}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
 import { Pressable } from '@/components/controls/Pressable';
@@ -8,17 +9,29 @@ interface QuoteCardProps {
   /** The accessible name. */
   label: string;
   caption: string;
+  /** Marks the quote that a search result leads to. */
+  isHighlighted?: boolean;
   onPress(): void;
   /** The quote: a string or `TextSpan` runs. */
   children: ReactNode;
 }
 
-export function QuoteCard({ label, caption, onPress, children }: QuoteCardProps): ReactNode {
+export function QuoteCard({
+  label,
+  caption,
+  isHighlighted = false,
+  onPress,
+  children,
+}: QuoteCardProps): ReactNode {
   return (
     <Pressable
       label={label}
       onPress={onPress}
-      className="gap-2 rounded-cover bg-quoteBackground p-4"
+      accessibilityState={{ selected: isHighlighted }}
+      className={clsx(
+        'gap-2 rounded-cover bg-quoteBackground p-4',
+        isHighlighted && 'border-2 border-s-8 border-brand',
+      )}
       style={SHADOWS.paper}
     >
       <Text font="italic" color="quoteText">

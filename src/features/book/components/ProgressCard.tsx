@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/Text';
+import type { Book } from '@/domain/book';
+import { estimateRemainingMinutes, getProgressPercent } from '@/domain/bookProgress';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useToday } from '@/stores/useClockValue';
+
+import { PageSheet } from './PageSheet';
+import { PageStepper } from './PageStepper';
+
+const CAPTION_ROW_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
+
+function ProgressCaption({ book }: { book: Book }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatPercent, formatShortDate } = useLocalization();
+  const today = useToday();
+  const percent = getProgressPercent(book);
+  const pageText = book.currentPage > 0 ? t('pageInput.page', { page: book.currentPage }) : null;
+
+  return (
+    <Text variant="footnote" color="textSecondary" className="shrink">
+      {formatDetails([
+        percent === null ? pageText : formatPercent(percent),
+        book.startedAt &&
+          t('bookDetail.startedOn', { date: formatShortDate(book.startedAt, today) }),
+        book.dnfAt && t('bookDetail.stoppedOn', { date: formatShortDate(book.dnfAt, today) }),
+      ])}
+    </Text>
+  );
+}
+
+interface ProgressCardProps {
+  book: Book;
+  minutesPerPage: number | null;
+}
+
+/** The progress of an unfinished book. Without a page count it has no stepper and no bar. */
+export function ProgressCard({ book, minutesPerPage }: ProgressCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useLocalization();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const remainingMinutes = estimateRemainingMinutes(book, minutesPerPage);
+
+  return (
+    <View>
+      {book.pageCount === null ? (
+        <View className={CAPTION_ROW_CLASSES}>
+          <Button
+            label={t('bookDetail.addPageCount')}
+            variant="link"
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <ProgressCaption book={book} />
+        </View>
+      ) : (
+        <Card>
+          <PageStepper
+            bookId={book.id}
+            page={book.currentPage}
+            pageCount={book.pageCount}
+            onEditPage={() => setIsSheetOpen(true)}
+          />
+          <View className={CAPTION_ROW_CLASSES}>
+            <ProgressCaption book={book} />
+            {book.status === 'reading' && remainingMinutes !== null && (
+              <Text variant="footnote" color="textSecondary" className="shrink">
+                {t('bookDetail.timeLeft', { duration: formatDuration(remainingMinutes) })}
+              </Text>
+            )}
+          </View>
+        </Card>
+      )}
+      {isSheetOpen && <PageSheet book={book} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '@/components/overlays/DialogProvider';
+import { useToast } from '@/components/overlays/ToastProvider';
+import type { WriteContext } from '@/database/schema';
+
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+interface ConfirmedDeleteOptions {
+  title: string;
+  message: string;
+  successMessage: string;
+  deleteRecord(context: WriteContext): Promise<void>;
+  onDeleted(): void;
+}
+
+/** Returns a function that asks for confirmation, runs `deleteRecord` and reports the result. */
+export function useConfirmedDelete({
+  title,
+  message,
+  successMessage,
+  deleteRecord,
+  onDeleted,
+}: ConfirmedDeleteOptions): () => Promise<void> {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const toast = useToast();
+  const deleteMutation = useDatabaseMutation(deleteRecord);
+
+  return async function confirmDelete() {
+    const isConfirmed = await dialog.askConfirmation({
+      title,
+      message,
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteMutation.mutate(undefined, {
+      onSuccess() {
+        toast.showSuccess(successMessage);
+        onDeleted();
+      },
+    });
+  };
+}
