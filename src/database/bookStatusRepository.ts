@@ -5,7 +5,7 @@ import { toLocalDate } from '@/domain/localDate';
 import { writeBookChange } from './bookRepository';
 import { BOOK_COLUMNS, toBook } from './bookRows';
 import { selectValues } from './bulkSql';
-import type { DatabaseTransaction, WriteContext } from './schema';
+import type { Database, DatabaseTransaction, WriteContext } from './schema';
 
 export interface StatusChange {
   bookIds: string[];
@@ -31,6 +31,21 @@ export async function archiveFinishedRead(
     .execute();
 }
 
+/** Returns the books among `bookIds` that a change to `status` affects. */
+export async function listBooksWithOtherStatus(
+  database: Database,
+  bookIds: string[],
+  status: BookStatus,
+): Promise<Book[]> {
+  const rows = await database
+    .selectFrom('books')
+    .select(BOOK_COLUMNS)
+    .where('id', 'in', selectValues(bookIds))
+    .where('status', '<>', status)
+    .execute();
+  return rows.map(toBook);
+}
+
 /** Sets `status` on each of `bookIds` that does not have it yet. */
 export function changeBookStatus(
   { database, clock, ids }: WriteContext,
@@ -40,14 +55,7 @@ export function changeBookStatus(
   const today = toLocalDate(now);
 
   return database.transaction().execute(async (transaction) => {
-    const rows = await transaction
-      .selectFrom('books')
-      .select(BOOK_COLUMNS)
-      .where('id', 'in', selectValues(bookIds))
-      .where('status', '<>', status)
-      .execute();
-
-    for (const storedBook of rows.map(toBook)) {
+    for (const storedBook of await listBooksWithOtherStatus(transaction, bookIds, status)) {
       const isReread =
         shouldKeepFinishedRead && storedBook.status === 'finished' && status === 'reading';
       if (isReread) await archiveFinishedRead(transaction, storedBook, ids.createId());

@@ -1,3 +1,4 @@
+import type { CoverFields } from './book';
 import type { Instant } from './localDate';
 import { collapseWhitespace, countCharacters, foldCase } from './text';
 
@@ -8,6 +9,12 @@ export interface Shelf {
   name: string;
   sortIndex: number;
   createdAt: Instant;
+}
+
+export interface ShelfSummary extends Pick<Shelf, 'id' | 'name'> {
+  bookCount: number;
+  /** The covers of the books that were added to the shelf last, newest first. */
+  covers: CoverFields[];
 }
 
 export type ShelfNameError = 'empty' | 'tooLong' | 'duplicate';
