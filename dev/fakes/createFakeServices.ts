@@ -25,7 +25,7 @@ export function createFakeServices(files: MemoryFiles = createMemoryFiles()) {
   const clock = createFakeClock();
   return {
     billing: createFakeBilling(clock),
-    catalogue: createFakeCatalogue(),
+    catalogue: createFakeCatalogue(files),
     clock,
     connectivity: createFakeConnectivity(),
     datePicker: fakeDatePicker,

@@ -14,6 +14,18 @@ function encodeBase64(bytes: Uint8Array): string {
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
+/** Returns a `downloadFile` that reads from `downloads` instead of the network. */
+export function createFakeDownload(
+  downloads: MemoryFiles['downloads'],
+  writeBytes: FileService['writeBytes'],
+): FileService['downloadFile'] {
+  return async (url, outputUri) => {
+    const bytes = downloads.get(url);
+    if (bytes === undefined) throw new Error(`No download is registered for url ${url}`);
+    await writeBytes(outputUri, bytes);
+  };
+}
+
 export function createMemoryFiles(onChange?: ChangeListener): MemoryFiles {
   const contents = new Map<string, Uint8Array>();
   const downloads = new Map<string, Uint8Array>();
@@ -55,10 +67,6 @@ export function createMemoryFiles(onChange?: ChangeListener): MemoryFiles {
       contents.delete(uri);
       await onChange?.(uri, null);
     },
-    async downloadFile(url, outputUri) {
-      const bytes = downloads.get(url);
-      if (bytes === undefined) throw new Error(`No download is registered for url ${url}`);
-      await writeBytes(outputUri, bytes);
-    },
+    downloadFile: createFakeDownload(downloads, writeBytes),
   };
 }

@@ -5,6 +5,7 @@ import { App } from '@/App';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 import { createFakeServices, getFakeControls } from '../fakes/createFakeServices';
+import { createFakeDownload } from '../fakes/memoryFiles';
 import { persistControls } from '../fakes/persistControls';
 import {
   DEFAULT_SCENARIO_NAME,
@@ -21,8 +22,13 @@ const BROWSER_ONLY_CONTROLS = ['camera', 'location', 'fontScale'];
 export async function createPhoneRoot(): Promise<ComponentType> {
   const fakes = createFakeServices();
   const { billing, catalogue, connectivity, watch, widgets } = fakes;
+  const deviceServices = createDeviceServices(DEVELOPMENT_DIRECTORY_NAME);
   const services = {
-    ...createDeviceServices(DEVELOPMENT_DIRECTORY_NAME),
+    ...deviceServices,
+    files: {
+      ...deviceServices.files,
+      downloadFile: createFakeDownload(fakes.files.downloads, deviceServices.files.writeBytes),
+    },
     billing,
     catalogue,
     connectivity,

@@ -1,6 +1,7 @@
+import { selectValues } from './bulkSql';
 import type { Database } from './schema';
 
-export interface DownloadedCover {
+interface DownloadedCover {
   bookId: string;
   coverUrl: string;
   coverPath: string;
@@ -23,4 +24,17 @@ export async function setDownloadedCover(
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** Returns those of `coverPaths` that no book references. */
+export async function listUnreferencedCoverPaths(
+  database: Database,
+  coverPaths: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('books')
+    .select('coverPath')
+    .where('coverPath', 'in', selectValues(coverPaths))
+    .execute();
+  return coverPaths.filter((coverPath) => !rows.some((row) => row.coverPath === coverPath));
 }

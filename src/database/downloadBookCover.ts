@@ -6,10 +6,10 @@ import type { Database } from './schema';
 /** Downloads `coverUrl` for the book and returns whether it became its cover. Leaves no unused file. */
 export async function downloadBookCover(
   context: CoverServices & { database: Database },
-  bookId: string,
-  coverUrl: string,
+  { bookId, coverUrl }: { bookId: string; coverUrl: string },
+  cancelSignal?: AbortSignal,
 ): Promise<boolean> {
-  const coverPath = await downloadCover(context, coverUrl);
+  const coverPath = await downloadCover(context, coverUrl, cancelSignal);
   let isCoverSet = false;
   try {
     isCoverSet = await setDownloadedCover(context.database, { bookId, coverUrl, coverPath });

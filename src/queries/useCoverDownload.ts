@@ -18,7 +18,10 @@ export function useCoverDownload(book: Pick<Book, 'id' | 'coverPath' | 'coverUrl
   const pendingUrl = book.coverPath === null ? book.coverUrl : null;
 
   async function downloadPendingCover(coverUrl: string): Promise<boolean> {
-    const isCoverSet = await downloadBookCover({ ...services, database }, book.id, coverUrl);
+    const isCoverSet = await downloadBookCover(
+      { ...services, database },
+      { bookId: book.id, coverUrl },
+    );
     if (isCoverSet) await invalidateDatabaseQueries(queryClient);
     return isCoverSet;
   }

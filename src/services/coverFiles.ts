@@ -1,5 +1,6 @@
 import type { FileService } from './files';
 import type { Services } from './services';
+import { deleteTemporaryFile, withTemporaryFile } from './temporaryFiles';
 
 const MAX_COVER_WIDTH = 600;
 const COVER_DOWNLOAD_TIMEOUT_MS = 30_000;
@@ -11,7 +12,7 @@ export function getCoverUri(files: FileService, coverPath: string): string {
 }
 
 /** Stores the image at `imageUri` in the covers directory and returns its `coverPath`. */
-export async function storeCover(
+async function storeCover(
   { files, images, ids }: CoverServices,
   imageUri: string,
 ): Promise<string> {
@@ -20,16 +21,31 @@ export async function storeCover(
   return coverPath;
 }
 
-/** Downloads `coverUrl` into the covers directory and returns its `coverPath`. */
-export async function downloadCover(services: CoverServices, coverUrl: string): Promise<string> {
-  const { files, ids } = services;
-  const downloadUri = `${files.temporaryDirectoryUri}${ids.createId()}.jpg`;
+/** Stores a photo that the reader picks. Returns its `coverPath`, or null if the reader cancels. */
+export async function storePickedCover(
+  services: CoverServices & Pick<Services, 'photoPicker'>,
+): Promise<string | null> {
+  const photoUri = await services.photoPicker.pickPhoto();
+  if (photoUri === null) return null;
   try {
-    await files.downloadFile(coverUrl, downloadUri, AbortSignal.timeout(COVER_DOWNLOAD_TIMEOUT_MS));
-    return await storeCover(services, downloadUri);
+    return await storeCover(services, photoUri);
   } finally {
-    await files.deleteFile(downloadUri);
+    await deleteTemporaryFile(services.files, photoUri);
   }
+}
+
+/** Downloads `coverUrl` into the covers directory and returns its `coverPath`. */
+export function downloadCover(
+  services: CoverServices,
+  coverUrl: string,
+  cancelSignal?: AbortSignal,
+): Promise<string> {
+  const timeoutSignal = AbortSignal.timeout(COVER_DOWNLOAD_TIMEOUT_MS);
+  const signal = cancelSignal ? AbortSignal.any([cancelSignal, timeoutSignal]) : timeoutSignal;
+  return withTemporaryFile(services, 'cover.jpg', async (downloadUri) => {
+    await services.files.downloadFile(coverUrl, downloadUri, signal);
+    return storeCover(services, downloadUri);
+  });
 }
 
 /**

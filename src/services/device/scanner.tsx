@@ -1,23 +1,26 @@
-import { Camera, CameraView } from 'expo-camera';
+import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import type { ReactNode } from 'react';
 
-import type { ScannerService, ScannerViewProps } from '../scanner';
+import type { CameraPermission, ScannerService, ScannerViewProps } from '../scanner';
 
-function ScannerView({ isTorchOn, onBarcode }: ScannerViewProps): ReactNode {
+function ScannerView({ isTorchOn, onBarcode, onError }: ScannerViewProps): ReactNode {
   return (
     <CameraView
       style={{ flex: 1 }}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['ean13'] }}
       onBarcodeScanned={({ data }) => onBarcode(data)}
+      onMountError={onError}
     />
   );
 }
 
+function toCameraPermission({ granted }: PermissionResponse): CameraPermission {
+  return granted ? 'granted' : 'denied';
+}
+
 export const deviceScanner: ScannerService = {
-  async requestPermission() {
-    const { granted } = await Camera.requestCameraPermissionsAsync();
-    return granted ? 'granted' : 'denied';
-  },
+  requestPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
+  getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
   ScannerView,
 };

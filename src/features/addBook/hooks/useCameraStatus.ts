@@ -1,0 +1,25 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { CameraPermission } from '@/services/scanner';
+import { useServices } from '@/services/ServicesContext';
+
+type CameraStatus = CameraPermission | 'pending' | 'unavailable';
+
+/** Requests the camera permission on mount, and reads it again each time the app is foregrounded. */
+export function useCameraStatus(): { status: CameraStatus; reportCameraError(): void } {
+  const { scanner } = useServices();
+  const [status, setStatus] = useState<CameraStatus>('pending');
+  const reportCameraError = useCallback(() => setStatus('unavailable'), []);
+
+  useEffect(() => {
+    scanner.requestPermission().then(setStatus, reportCameraError);
+    // Android's permission prompt changes the app state, so requesting here would loop.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') scanner.getPermission().then(setStatus, reportCameraError);
+    });
+    return () => subscription.remove();
+  }, [scanner, reportCameraError]);
+
+  return { status, reportCameraError };
+}

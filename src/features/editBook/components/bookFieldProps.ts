@@ -1,0 +1,7 @@
+import type { Control } from 'react-hook-form';
+
+import type { BookFormValues } from '../bookFormValues';
+
+export interface BookFieldProps {
+  control: Control<BookFormValues>;
+}
