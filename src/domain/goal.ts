@@ -11,3 +11,8 @@ export interface GoalProgress {
   /** Null in a year without a goal. */
   targetBooks: number | null;
 }
+
+/** Returns `finishedCount` ÷ `targetBooks`, limited to 1. Returns 0 without a goal. */
+export function getGoalFraction({ finishedCount, targetBooks }: GoalProgress): number {
+  return targetBooks === null ? 0 : Math.min(1, finishedCount / targetBooks);
+}

@@ -1,4 +1,12 @@
-import { addDays, differenceInCalendarDays, isValid, lightFormat, parseISO } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  isValid,
+  lastDayOfMonth,
+  lightFormat,
+  parseISO,
+  setMonth,
+} from 'date-fns';
 
 /** A calendar date in the reader's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
@@ -31,4 +39,26 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function getLocalYear(localDate: LocalDate): number {
   return Number(localDate.slice(0, 4));
+}
+
+/** Returns 0 for January. */
+export function getLocalMonthIndex(localDate: LocalDate): number {
+  return Number(localDate.slice(5, 7)) - 1;
+}
+
+/** Includes both dates. */
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+export function getYearRange(year: number): DateRange {
+  const yearDigits = String(year).padStart(4, '0');
+  return { firstDate: `${yearDigits}-01-01`, lastDate: `${yearDigits}-12-31` };
+}
+
+/** `monthIndex` 0 is January. */
+export function getMonthRange(year: number, monthIndex: number): DateRange {
+  const firstDay = setMonth(parseLocalDate(getYearRange(year).firstDate), monthIndex);
+  return { firstDate: toLocalDate(firstDay), lastDate: toLocalDate(lastDayOfMonth(firstDay)) };
 }

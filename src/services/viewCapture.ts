@@ -7,6 +7,12 @@ export interface PixelSize {
 }
 
 export interface ViewCaptureService {
-  /** Renders `view` to a PNG file of `size` pixels at `outputUri`. */
-  writePng(view: ComponentRef<typeof View>, outputUri: string, size: PixelSize): Promise<void>;
+  /** Renders `view` to a PNG file at `outputUri` that is exactly `pixelWidth` pixels wide. */
+  writePng(view: ComponentRef<typeof View>, outputUri: string, pixelWidth: number): Promise<void>;
+}
+
+/** Returns the size of an image that is `pixelWidth` wide and has the aspect ratio of `view`. */
+export function getCaptureSize(view: ComponentRef<typeof View>, pixelWidth: number): PixelSize {
+  const { width, height } = view.getBoundingClientRect();
+  return { width: pixelWidth, height: Math.round((pixelWidth * height) / width) };
 }

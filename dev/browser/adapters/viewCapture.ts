@@ -1,13 +1,14 @@
 import renderToCanvas from 'html2canvas-pro';
 
 import type { FileService } from '@/services/files';
-import type { ViewCaptureService } from '@/services/viewCapture';
+import { getCaptureSize, type ViewCaptureService } from '@/services/viewCapture';
 
 import { encodeImage } from './images';
 
 export function createBrowserViewCapture(files: FileService): ViewCaptureService {
   return {
-    async writePng(view, outputUri, size) {
+    async writePng(view, outputUri, pixelWidth) {
+      const size = getCaptureSize(view, pixelWidth);
       // In react-native-web, a view's ref is its DOM element.
       const element = view as unknown as HTMLElement;
       const canvas = await renderToCanvas(element, {

@@ -9,6 +9,9 @@ export const STATS_STATEMENTS = [
     union all
     select bookId, finishedAt from pastReads`,
 
+  // The constant first column makes the planner prefer these to the other indexes on status.
+  `create index finishedBooksByDate on books (status, finishedAt, id) where status = 'finished'`,
+  `create index dnfBooksByDate on books (status, dnfAt, id) where status = 'dnf'`,
   `create index pastReadsByFinishDate on pastReads (finishedAt)`,
   `create index sessionsByDate on sessions (localDate, startPage, endPage, durationMin)`,
 ];

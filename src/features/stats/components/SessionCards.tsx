@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdaptiveRow } from '@/components/layout/AdaptiveRow';
+import { MOOD_ICONS } from '@/components/moodIcons';
+import type { YearStats } from '@/database/stats/yearStats';
+import { getLocalYear, type LocalDate } from '@/domain/localDate';
+import { roundLongDuration } from '@/domain/stats';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+
+import { CalendarCard } from './CalendarCard';
+import { RankingCard } from './RankingCard';
+import { StatTile } from './StatTile';
+
+/** Streaks, time read, the calendar and moods. */
+export function SessionCards({ stats, today }: { stats: YearStats; today: LocalDate }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useLocalization();
+  const { year, currentStreak, longestStreak, totalMinutes, readingDays, moodCounts } = stats;
+
+  return (
+    <>
+      <AdaptiveRow>
+        <StatTile
+          label={t('stats.currentStreak')}
+          value={t('stats.dayCount', { count: currentStreak })}
+        />
+        <StatTile
+          label={t('stats.longestStreak')}
+          value={t('stats.dayCount', { count: longestStreak })}
+          period={year === getLocalYear(today) ? undefined : t('stats.allTime')}
+        />
+      </AdaptiveRow>
+      <CalendarCard key={year} year={year} today={today} readingDays={readingDays} />
+      <AdaptiveRow>
+        <StatTile
+          label={t('stats.timeRead')}
+          value={formatDuration(roundLongDuration(totalMinutes))}
+        />
+        <StatTile label={t('stats.readingDays')} value={formatNumber(readingDays.length)} />
+      </AdaptiveRow>
+      <RankingCard
+        title={t('stats.moods')}
+        emptyMessage={t('stats.noMoods')}
+        rows={moodCounts.map(({ mood, sessionCount }) => ({
+          label: t(`mood.${mood}`),
+          icon: MOOD_ICONS[mood],
+          count: sessionCount,
+        }))}
+      />
+    </>
+  );
+}
