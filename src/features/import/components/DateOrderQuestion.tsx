@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/layout/ListGroup';
+import { ListRow } from '@/components/layout/ListRow';
+import { Section } from '@/components/layout/Section';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+
+import { DATE_ORDERS, type DateOrder, type ParsedDate } from '../values/dates';
+
+interface DateOrderQuestionProps {
+  date: ParsedDate;
+  value: DateOrder | null;
+  onChange(dateOrder: DateOrder): void;
+}
+
+export function DateOrderQuestion({ date, value, onChange }: DateOrderQuestionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocalization();
+  const question = t('import.dateQuestion', { date: date.text });
+
+  return (
+    <Section title={question}>
+      <ListGroup role="radiogroup" aria-label={question}>
+        {DATE_ORDERS.map((dateOrder) => (
+          <ListRow
+            key={dateOrder}
+            role="radio"
+            label={formatDate(date[dateOrder])}
+            description={t(`import.dateOrder.${dateOrder}`)}
+            isChecked={dateOrder === value}
+            onPress={() => onChange(dateOrder)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

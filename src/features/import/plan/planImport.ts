@@ -1,0 +1,98 @@
+import { countRows } from '@/database/rowCounts';
+import type { Database, WriteContext } from '@/database/schema';
+import { listShelves } from '@/database/shelfRepository';
+import { getShelfNameKey } from '@/domain/shelf';
+
+import type { ColumnLayout } from '../formats/columnLayout';
+import { parseTable, type TableRow } from '../table/parseTable';
+import { visitInTimeSlices } from '../timeSlices';
+import { cleanName } from '../values/cellText';
+
+import { collectDateEvidence, inferDateOrder, type DateEvidence } from './dateOrder';
+import { addRowToIndex, findDuplicate, loadDuplicateIndex } from './duplicateIndex';
+import type { FailedRow, FailureReason, ImportPlan, NewRow, SkippedRow } from './importPlan';
+import { readEntry, type ImportEntry } from './readEntry';
+import { assignShelfNames } from './shelfNames';
+
+const EXCERPT_CELL_COUNT = 3;
+const TOTALS_LABEL = /^((grand |sub)?totals?|sum):?$/i;
+const BOOK_ONLY_COLUMNS = ['author', 'authors', 'exclusiveShelf', 'status'] as const;
+
+/** A spreadsheet's totals row has a label as its title, and leaves the author and status empty. */
+function isTotalsRow({ title }: ImportEntry, { cells }: TableRow, layout: ColumnLayout): boolean {
+  if (!TOTALS_LABEL.test(title)) return false;
+  const indexes = BOOK_ONLY_COLUMNS.flatMap((column) => layout.columnIndexes[column] ?? []);
+  return indexes.length > 0 && indexes.every((index) => !cells[index]?.trim());
+}
+
+function toFailedRow({ rowNumber, cells }: TableRow, reason: FailureReason): FailedRow {
+  const excerptCells = cells.filter((cell) => cell.trim() !== '').slice(0, EXCERPT_CELL_COUNT);
+  return { rowNumber, reason, excerpt: excerptCells.map(cleanName).join(', ') };
+}
+
+async function countNewShelves(database: Database, rows: NewRow[]): Promise<number> {
+  const storedKeys = new Set(
+    (await listShelves(database)).map(({ name }) => getShelfNameKey(name)),
+  );
+  const names = new Set(rows.flatMap(({ entry }) => entry.shelfNames));
+  return [...names].filter((name) => !storedKeys.has(getShelfNameKey(name))).length;
+}
+
+/** Decides what an import of the CSV `text` would do, without writing. Can reject with `CsvRefusalError`. */
+export async function planImport(
+  { database, clock }: Pick<WriteContext, 'database' | 'clock'>,
+  text: string,
+  signal?: AbortSignal,
+): Promise<ImportPlan> {
+  const duplicateIndex = await loadDuplicateIndex(database);
+  const { layout, rows } = await parseTable(text, signal);
+  const currentYear = clock.getNow().getFullYear();
+
+  const newRows: NewRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const failedRows: FailedRow[] = [];
+  const dateEvidence: DateEvidence = { impliedOrders: new Set(), firstAmbiguousDate: null };
+  // Includes skipped rows, so that a second import of the file assigns the same shelf names.
+  const shelfSpellings = new Set<string>();
+
+  function classifyRow(row: TableRow): void {
+    if (row.defect !== null) {
+      failedRows.push(toFailedRow(row, row.defect));
+      return;
+    }
+    const entry = readEntry(row.cells, layout, currentYear);
+    collectDateEvidence(dateEvidence, entry, row.rowNumber);
+    if (entry.title === '' || isTotalsRow(entry, row, layout)) {
+      failedRows.push(toFailedRow(row, entry.title === '' ? 'noTitle' : 'totalsRow'));
+      return;
+    }
+    for (const spelling of entry.shelfNames) shelfSpellings.add(spelling);
+
+    const newRow = { rowNumber: row.rowNumber, entry };
+    const skippedRow = findDuplicate(duplicateIndex, newRow);
+    if (skippedRow === null) {
+      newRows.push(newRow);
+      addRowToIndex(duplicateIndex, newRow);
+    } else {
+      skippedRows.push(skippedRow);
+    }
+  }
+  await visitInTimeSlices(rows, classifyRow, signal);
+
+  const namesBySpelling = assignShelfNames([...shelfSpellings]);
+  function applyShelfNames({ entry }: NewRow): void {
+    const names = entry.shelfNames.map((spelling) => namesBySpelling.get(spelling) ?? spelling);
+    entry.shelfNames = [...new Set(names)];
+  }
+  await visitInTimeSlices(newRows, applyShelfNames, signal);
+
+  return {
+    rowCount: rows.length,
+    newRows,
+    skippedRows,
+    failedRows,
+    newShelfCount: await countNewShelves(database, newRows),
+    storedBookCount: await countRows(database, 'books'),
+    ...inferDateOrder(dateEvidence),
+  };
+}

@@ -1,0 +1,36 @@
+import { countKnownHeaders, isTitleHeader } from '../formats/columnLayout';
+
+import { CsvRefusalError } from './CsvRefusalError';
+import { parseLine } from './readRecords';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_PREAMBLE_LINE_COUNT = 50;
+const MAX_HEADER_LENGTH = 10_000;
+
+export interface CsvHeader {
+  cells: string[];
+  delimiter: string;
+  lineIndex: number;
+}
+
+/**
+ * Returns the line and delimiter that give a Title column and the most other known columns.
+ * Titles, export details and a `sep=` line above the header have fewer, and so are passed over.
+ */
+export function findHeader(lines: string[]): CsvHeader {
+  const firstLineIndex = lines.findIndex((line) => line.trim() !== '');
+  if (firstLineIndex === -1) throw new CsvRefusalError({ reason: 'emptyFile' });
+
+  const [header] = lines
+    .slice(firstLineIndex, firstLineIndex + MAX_PREAMBLE_LINE_COUNT + 1)
+    .map((line, index) => ({ line, lineIndex: firstLineIndex + index }))
+    .filter(({ line }) => line.length <= MAX_HEADER_LENGTH && /title/i.test(line))
+    .flatMap(({ line, lineIndex }) =>
+      DELIMITERS.map((delimiter) => ({ cells: parseLine(line, delimiter), delimiter, lineIndex })),
+    )
+    .filter(({ cells }) => cells.some(isTitleHeader))
+    .sort((first, second) => countKnownHeaders(second.cells) - countKnownHeaders(first.cells));
+
+  if (header === undefined) throw new CsvRefusalError({ reason: 'noTitleColumn' });
+  return header;
+}

@@ -1,0 +1,20 @@
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
+
+const SLICE_DURATION_MS = 20;
+
+/** Calls `visitItem` for each of `items`, and yields to the event loop after each time slice. */
+export async function visitInTimeSlices<Item>(
+  items: Iterable<Item>,
+  visitItem: (item: Item) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  let sliceDeadlineMs = 0;
+  for (const item of items) {
+    if (performance.now() >= sliceDeadlineMs) {
+      await yieldToEventLoop();
+      signal?.throwIfAborted();
+      sliceDeadlineMs = performance.now() + SLICE_DURATION_MS;
+    }
+    visitItem(item);
+  }
+}
