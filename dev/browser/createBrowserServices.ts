@@ -9,7 +9,7 @@ import { createBrowserFiles } from './adapters/files';
 import { createBrowserImages } from './adapters/images';
 import { createBrowserLocale } from './adapters/locale';
 import { createBrowserDocumentPicker, createBrowserPhotoPicker } from './adapters/pickers';
-import { createBrowserSharing } from './adapters/sharing';
+import { createBrowserPrinting, createBrowserSharing } from './adapters/sharing';
 import { createBrowserSql } from './adapters/sql';
 import { createBrowserViewCapture } from './adapters/viewCapture';
 
@@ -28,6 +28,7 @@ export async function createBrowserServices(): Promise<{
     keyValueStorage: window.localStorage,
     locale: createBrowserLocale(),
     photoPicker: createBrowserPhotoPicker(files),
+    printing: createBrowserPrinting(files),
     sharing: createBrowserSharing(files),
     sql,
     viewCapture: createBrowserViewCapture(files),

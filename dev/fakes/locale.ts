@@ -2,7 +2,6 @@ import type { LocaleService } from '@/services/locale';
 
 export interface FakeLocale extends LocaleService {
   systemLanguageTags: string[];
-  reloadCount: number;
 }
 
 /** As on a phone, a direction change takes effect only after `reloadApp`. */
@@ -12,7 +11,6 @@ export function createFakeLocale(): FakeLocale {
 
   const locale: FakeLocale = {
     systemLanguageTags: ['en-GB'],
-    reloadCount: 0,
     getSystemLanguageTags: () => locale.systemLanguageTags,
     getSystemFirstWeekday: () => null,
     isRightToLeft: () => isLayoutRightToLeft,
@@ -21,7 +19,6 @@ export function createFakeLocale(): FakeLocale {
     },
     async reloadApp() {
       isLayoutRightToLeft = isNextLayoutRightToLeft;
-      locale.reloadCount++;
     },
   };
   return locale;

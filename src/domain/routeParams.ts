@@ -1,12 +1,16 @@
-import type { BookFields } from './book';
+import type { BookFields, BookStatus } from './book';
 
 export interface LibraryParams {
   /** Filters the Library to this shelf. */
   shelfId?: string;
+  /** Filters the Library to this status. */
+  status?: BookStatus;
 }
 
 export interface NewBookParams {
   prefill?: Partial<BookFields>;
+  /** A small catalogue image that previews `prefill.coverUrl`. */
+  thumbnailUrl?: string | null;
   shelfIds?: string[];
   /** Shows "Couldn't reach the catalogue" above the form. */
   hasLookupFailed?: boolean;

@@ -10,6 +10,8 @@ import { THEME_NAMES } from '@/domain/settings';
 import { useSetting } from '@/stores/useSetting';
 import { useIsLargeText } from '@/themes/useFontScale';
 
+import { ThemeOption } from '../components/ThemeOption';
+
 export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();
   const [theme, setTheme] = useSetting('theme');
