@@ -10,15 +10,17 @@ import { useSyncTriggers } from './useSyncTriggers';
 /** Sends the Reading books to the watch when they change. Each sync trigger sends them again. */
 export function useSnapshotSync(): void {
   const { watch } = useServices();
-  // Structural sharing keeps `books` identical after a write that does not affect it.
-  const { data: books } = useDatabaseQuery(['watchBooks'], listWatchBooks);
+  // Structural sharing keeps `snapshot` identical after a write that does not affect it.
+  const { data: snapshot } = useDatabaseQuery(['watchSnapshot'], (database) =>
+    listWatchBooks(database).then(buildWatchSnapshot),
+  );
 
   const sendSnapshot = useCallback(() => {
-    if (books === undefined) return;
+    if (snapshot === undefined) return;
     watch
-      .sendSnapshot(buildWatchSnapshot(books))
+      .sendSnapshot(snapshot)
       .catch((error: unknown) => console.warn('WatchLink.sendSnapshot failed', error));
-  }, [books, watch]);
+  }, [snapshot, watch]);
 
   useEffect(sendSnapshot, [sendSnapshot]);
   useSyncTriggers(sendSnapshot);
