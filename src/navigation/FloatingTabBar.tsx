@@ -7,15 +7,17 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pressable } from '@/components/controls/Pressable';
 import { Icon, type IconData } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TimerBar } from '@/features/sessions/components/TimerBar';
 import { SHADOWS } from '@/themes/themes';
+import { useTheme } from '@/themes/ThemeScope';
 
 import type { TabParamList } from './routes';
 import { TabIndicator } from './TabIndicator';
@@ -32,6 +34,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconData> = {
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
@@ -44,6 +47,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       }}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.5]}
+        style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      />
       <TimerBar />
       <View
         className="rounded-tabBar border border-divider bg-card p-[5px]"

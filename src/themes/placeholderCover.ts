@@ -36,9 +36,12 @@ const RING_PATH = repeatTile('m0 6.5a6.5 6.5 0 0 0 13 0a6.5 6.5 0 0 0-13 0m6 0h1
 const LEAF_PATH = repeatTile('m4 1q3.4 3.6 0 7.2q-3.4-3.6 0-7.2m5.5 8.4l.9 .9l-.9 .9l-.9-.9z');
 const PATTERN_PATHS = [LATTICE_PATH, WAVE_PATH, RING_PATH, LEAF_PATH] as const;
 
-/** Returns the 32-bit FNV-1a hash of `text`. */
+/** Changing it changes the binding of every book. */
+const HASH_SEED = 1_234_397;
+
+/** Returns a seeded 32-bit FNV-1a hash of `text`. */
 export function hashText(text: string): number {
-  let hash = 0x811c9dc5;
+  let hash = HASH_SEED;
   for (let index = 0; index < text.length; index++) {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   }

@@ -26,10 +26,13 @@ export function UnderlineTabs<Value extends string>({
       <View className="absolute bottom-0 h-px w-full bg-divider" />
       <ScrollView
         horizontal
+        className="-mx-5"
+        contentContainerClassName="px-5"
+
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="tablist" aria-label={label} className="flex-row gap-5">
+        <View role="tablist" aria-label={label} className="flex-row gap-4">
           {options.map((option) => {
             const isSelected = option.value === value;
             const color = isSelected ? 'text' : 'textSecondary';

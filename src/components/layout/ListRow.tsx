@@ -11,7 +11,7 @@ import { ProBadge } from '@/components/ProBadge';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
-const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 py-2';
+const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
   label: string;

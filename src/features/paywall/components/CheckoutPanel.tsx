@@ -41,7 +41,7 @@ export function CheckoutPanel(): ReactNode {
       <View className="gap-2">
         {message && <Notice message={t(`subscription.messages.${message}`)} />}
         {offerQuery.isPending && <Skeleton blockHeights={[20, 48, 12]} />}
-        {offerQuery.isError && (
+        {offerQuery.isError && message === 'unreachable' && (
           <Button label={t('common.tryAgain')} variant="secondary" onPress={offerQuery.refetch} />
         )}
         {offerQuery.data && (

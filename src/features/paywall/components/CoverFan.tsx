@@ -5,8 +5,8 @@ import { CoverImage } from '@/components/books/BookCover';
 
 /** Each title only selects a binding and its initials. */
 const FAN_COVERS = [
-  { title: 'Walden', width: 84, offset: -78, angle: -12 },
-  { title: 'Kokoro', width: 84, offset: 78, angle: 12 },
+  { title: 'Ulysses', width: 84, offset: -78, angle: -12 },
+  { title: 'The Moonstone', width: 84, offset: 78, angle: 12 },
   { title: 'Deckle', width: 100, offset: 0, angle: 0 },
 ];
 
