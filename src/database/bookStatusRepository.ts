@@ -1,11 +1,24 @@
-import type { Book, BookStatus } from '@/domain/book';
+import { sql } from 'kysely';
+
+import type { Book, BookStatus, PastRead } from '@/domain/book';
 import { applyReread, applyStatusChange } from '@/domain/bookStatus';
 import { toLocalDate } from '@/domain/localDate';
 
-import { writeBookChange } from './bookRepository';
+import { applyChangeTimestamps } from './bookRepository';
 import { BOOK_COLUMNS, toBook } from './bookRows';
-import { selectValues } from './bulkSql';
+import { insertRows, selectValues } from './bulkSql';
 import type { Database, DatabaseTransaction, WriteContext } from './schema';
+
+/** The columns that a status change writes. None of them is in the search index. */
+const STATUS_COLUMNS: (keyof Book)[] = [
+  'status',
+  'currentPage',
+  'startedAt',
+  'finishedAt',
+  'dnfAt',
+  'progressAt',
+  'updatedAt',
+];
 
 export interface StatusChange {
   bookIds: string[];
@@ -14,21 +27,22 @@ export interface StatusChange {
   shouldKeepFinishedRead: boolean;
 }
 
+function toPastRead(book: Book, pastReadId: string): PastRead {
+  return {
+    id: pastReadId,
+    bookId: book.id,
+    startedAt: book.startedAt,
+    finishedAt: book.finishedAt,
+  };
+}
+
 /** Stores the finished read of `book` as the past read `pastReadId`. */
-export async function archiveFinishedRead(
+export function archiveFinishedRead(
   transaction: DatabaseTransaction,
   book: Book,
   pastReadId: string,
 ): Promise<void> {
-  await transaction
-    .insertInto('pastReads')
-    .values({
-      id: pastReadId,
-      bookId: book.id,
-      startedAt: book.startedAt,
-      finishedAt: book.finishedAt,
-    })
-    .execute();
+  return insertRows(transaction, 'pastReads', [toPastRead(book, pastReadId)]);
 }
 
 /** Returns the books among `bookIds` that a change to `status` affects. */
@@ -46,6 +60,18 @@ export async function listBooksWithOtherStatus(
   return rows.map(toBook);
 }
 
+/** Stores the `STATUS_COLUMNS` of any number of `books` in one statement. */
+async function writeStatusColumns(transaction: DatabaseTransaction, books: Book[]): Promise<void> {
+  const assignments = STATUS_COLUMNS.map(
+    (column) => sql`${sql.id(column)} = entry.value ->> ${column}`,
+  );
+  await sql`
+    update books set ${sql.join(assignments)}
+    from jsonb_each(${JSON.stringify(books, ['id', ...STATUS_COLUMNS])}) as entry
+    where books.id = entry.value ->> 'id'
+  `.execute(transaction);
+}
+
 /** Sets `status` on each of `bookIds` that does not have it yet. */
 export function changeBookStatus(
   { database, clock, ids }: WriteContext,
@@ -54,15 +80,21 @@ export function changeBookStatus(
   const now = clock.getNow();
   const today = toLocalDate(now);
 
+  function isReread(book: Book): boolean {
+    return shouldKeepFinishedRead && book.status === 'finished' && status === 'reading';
+  }
+
+  function changeBook(storedBook: Book): Book {
+    const changedBook = isReread(storedBook)
+      ? applyReread(storedBook, today)
+      : applyStatusChange(storedBook, status, today);
+    return applyChangeTimestamps({ storedBook, changedBook }, now);
+  }
+
   return database.transaction().execute(async (transaction) => {
-    for (const storedBook of await listBooksWithOtherStatus(transaction, bookIds, status)) {
-      const isReread =
-        shouldKeepFinishedRead && storedBook.status === 'finished' && status === 'reading';
-      if (isReread) await archiveFinishedRead(transaction, storedBook, ids.createId());
-      const changedBook = isReread
-        ? applyReread(storedBook, today)
-        : applyStatusChange(storedBook, status, today);
-      await writeBookChange(transaction, { storedBook, changedBook }, now);
-    }
+    const books = await listBooksWithOtherStatus(transaction, bookIds, status);
+    const pastReads = books.filter(isReread).map((book) => toPastRead(book, ids.createId()));
+    await insertRows(transaction, 'pastReads', pastReads);
+    await writeStatusColumns(transaction, books.map(changeBook));
   });
 }

@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
 
 import type { CoverFields } from '@/domain/book';
-import type { ShelfSummary } from '@/domain/shelf';
+import { SHELF_COVER_COUNT, type ShelfSummary } from '@/domain/shelf';
 
 import { selectValues } from './bulkSql';
 import type { Database } from './schema';
-
-const MAX_COVER_COUNT = 3;
 
 /** Returns every shelf with its book count and covers, in one statement. */
 export async function listShelfSummaries(database: Database): Promise<ShelfSummary[]> {
@@ -22,7 +20,7 @@ export async function listShelfSummaries(database: Database): Promise<ShelfSumma
           select title, coverPath from bookShelves join books on books.id = bookId
           where shelfId = shelves.id
           order by bookShelves.rowid desc
-          limit ${sql.lit(MAX_COVER_COUNT)}
+          limit ${sql.lit(SHELF_COVER_COUNT)}
         )
       )`.as('covers'),
     ])

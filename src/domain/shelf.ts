@@ -3,6 +3,7 @@ import type { Instant } from './localDate';
 import { collapseWhitespace, countCharacters, foldCase } from './text';
 
 export const MAX_SHELF_NAME_LENGTH = 40;
+export const SHELF_COVER_COUNT = 3;
 
 export interface Shelf {
   id: string;

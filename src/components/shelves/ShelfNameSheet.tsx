@@ -8,6 +8,7 @@ import { object, string, type ObjectSchema } from 'yup';
 import { Button } from '@/components/controls/Button';
 import { useExclusiveAction } from '@/components/controls/useExclusiveAction';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useDiscardPrompt } from '@/components/forms/useDiscardPrompt';
 import { Sheet } from '@/components/overlays/Sheet';
 import { MAX_SHELF_NAME_LENGTH, validateShelfName } from '@/domain/shelf';
 
@@ -47,7 +48,13 @@ export function ShelfNameSheet({
   onClose,
 }: ShelfNameSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm<ShelfNameValues>({
+  const confirmDiscard = useDiscardPrompt();
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: { isDirty },
+  } = useForm<ShelfNameValues>({
     defaultValues: { name: initialName },
     resolver: yupResolver(createSchema(t, otherNames)),
   });
@@ -61,13 +68,17 @@ export function ShelfNameSheet({
     }
   }
 
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   // Shared by the button and the return key, so that using both saves once.
   const { isRunning, runAction: submitForm } = useExclusiveAction(handleSubmit(saveName));
 
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={() => void closeSheet()}
       footer={<Button label={t('common.save')} isBusy={isRunning} onPress={submitForm} />}
     >
       <FormTextField

@@ -6,5 +6,5 @@ export const LIBRARY_INDEX_STATEMENTS = [
   `create index booksByAuthor on books (authorSortKey, titleSortKey, rowId, status)`,
   `create index booksByRating on books (rating desc, titleSortKey, rowId, status)`,
   `create index booksByDateFinished on books (finishedAt desc, titleSortKey, rowId, status)`,
-  `create index booksByStatus on books (status, finishedAt)`,
+  `create index booksByStatus on books (status)`,
 ];

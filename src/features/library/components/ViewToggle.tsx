@@ -1,4 +1,4 @@
-import Books02Icon from '@hugeicons/core-free-icons/Books02Icon';
+import LibraryBigIcon from '@hugeicons/core-free-icons/LibraryBigIcon';
 import GridViewIcon from '@hugeicons/core-free-icons/GridViewIcon';
 import LeftToRightListBulletIcon from '@hugeicons/core-free-icons/LeftToRightListBulletIcon';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ const NEXT_VIEWS: Record<LibraryView, LibraryView> = {
 const VIEW_ICONS: Record<LibraryView, IconData> = {
   grid: GridViewIcon,
   list: LeftToRightListBulletIcon,
-  spines: Books02Icon,
+  spines: LibraryBigIcon,
 };
 
 /** Cycles through the views. Its icon and label name the next one. */

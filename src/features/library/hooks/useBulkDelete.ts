@@ -14,18 +14,20 @@ export function useBulkDelete(bookIds: string[], onDeleted: () => void): () => P
 
   return async function deleteSelectedBooks() {
     const isConfirmed = await dialog.askConfirmation({
-      title: t('selection.deleteTitle', { count }),
+      title: t('selection.deleteTitle'),
       message: t('selection.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t('selection.delete', { count }),
       isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    deleteMutation.mutate(bookIds, {
-      onSuccess() {
-        toast.showSuccess(t('selection.deleted', { count }));
-        onDeleted();
-      },
-    });
+    try {
+      // Deleting the last book unmounts the caller, so the callbacks of `mutate` would not run.
+      await deleteMutation.mutateAsync(bookIds);
+      toast.showSuccess(t('selection.deleted', { count }));
+      onDeleted();
+    } catch {
+      // The mutation shows the error toast, and the selection stays for a retry.
+    }
   };
 }
