@@ -22,7 +22,7 @@ export interface ExportSummary {
 
 /** Writes the library in `format` and opens the share sheet. Returns null for an empty library. */
 export async function shareExport(
-  context: Services & JournalContext,
+  context: JournalContext & Pick<Services, 'printing' | 'sharing'>,
   format: ExportFormat,
   options: TaskOptions,
 ): Promise<ExportSummary | null> {

@@ -52,7 +52,8 @@ export function requireInteger(minimum: number, maximum = Number.MAX_SAFE_INTEGE
   return (value) => Number.isInteger(value) && isInRange(value);
 }
 
+/** Matches SQLite's `length(value)`, which stops at the first NUL. */
 export function requireLength(minimum: number, maximum: number): Predicate {
   const isInRange = requireNumber(minimum, maximum);
-  return (value) => isString(value) && isInRange(countCharacters(value));
+  return (value) => isString(value) && isInRange(countCharacters(value.replace(/\0.*/s, '')));
 }
