@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/Text';
+import { MONTHS_PER_YEAR } from '@/domain/stats';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useTheme } from '@/themes/ThemeScope';
 
@@ -11,6 +12,23 @@ const EMPTY_BAR_HEIGHT = 2;
 const VALUE_LABEL_HEIGHT = 24;
 const BAR_MARGIN = 3.5;
 const BAR_RADIUS = 3;
+/** Keeps a single book from filling the height of the chart. */
+const MIN_AXIS_MAXIMUM = 3;
+
+/** Faint full-height columns that give a nearly empty chart its shape. */
+function BarTracks(): ReactNode {
+  return (
+    <View className="absolute inset-x-0 bottom-0 flex-row" style={{ height: MAX_BAR_HEIGHT }}>
+      {Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => (
+        <View
+          key={monthIndex}
+          className="flex-1 bg-controlBackground/60"
+          style={{ marginHorizontal: BAR_MARGIN, borderRadius: BAR_RADIUS }}
+        />
+      ))}
+    </View>
+  );
+}
 
 interface MonthBarsProps {
   monthlyCounts: number[];
@@ -22,7 +40,8 @@ export function MonthBars({ monthlyCounts, peakMonthIndex }: MonthBarsProps): Re
   const { colors } = useTheme();
   const { formatNumber } = useLocalization();
   const [width, setWidth] = useState(0);
-  const columnWidth = width / monthlyCounts.length;
+  const columnWidth = width / MONTHS_PER_YEAR;
+  const maxCount = Math.max(...monthlyCounts);
 
   function toBar(count: number, monthIndex: number): barDataItem {
     if (count === 0) return { value: 0, frontColor: colors.divider };
@@ -44,13 +63,14 @@ export function MonthBars({ monthlyCounts, peakMonthIndex }: MonthBarsProps): Re
       style={{ height: MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT, pointerEvents: 'none' }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      {maxCount < MIN_AXIS_MAXIMUM && <BarTracks />}
       {width > 0 && (
         <BarChart
           data={monthlyCounts.map(toBar)}
           width={width}
           height={MAX_BAR_HEIGHT}
           minHeight={EMPTY_BAR_HEIGHT}
-          maxValue={Math.max(1, ...monthlyCounts)}
+          maxValue={Math.max(maxCount, MIN_AXIS_MAXIMUM)}
           yAxisExtraHeight={VALUE_LABEL_HEIGHT}
           // The chart's own spacing is one-sided. Equal margins keep each bar centred in its
           // column when a right-to-left layout reverses the row.
