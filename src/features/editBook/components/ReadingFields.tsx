@@ -67,7 +67,7 @@ export function ReadingFields({
           label={t('bookDetail.status')}
           options={BOOK_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
           value={state.status}
-          onChange={selectStatus}
+          onChange={(status) => void selectStatus(status)}
         />
       </Field>
       {state.isReread && <Notice message={t('editBook.rereadNotice')} />}

@@ -7,8 +7,8 @@ import { Button } from '@/components/controls/Button';
 import { useToast } from '@/components/overlays/ToastProvider';
 import { saveBookEdit } from '@/database/bookEditRepository';
 import { getChangedFields } from '@/domain/bookEdit';
-import { useDatabaseMutation } from '@/queries/useDatabaseMutation';
 import { useBookDeletion } from '@/queries/useBookDeletion';
+import { useDatabaseMutation } from '@/queries/useDatabaseMutation';
 import { deleteCoverFiles } from '@/services/coverFiles';
 import { useServices } from '@/services/ServicesContext';
 
