@@ -36,3 +36,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: (intervalId) => clearInterval(intervalId),
 });
+
+// The app runs on real timers, which update state between events: toasts, tab transitions, the
+// reading timer. Testing Library still enables the act() environment for each render and event.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
