@@ -31,10 +31,7 @@ export function TaskProgressScreen({
   useAnnouncement(formatList([label, formatPercent(announcedPercent)]));
 
   return (
-    <StackScreen
-      {...headerProps}
-      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
-    >
+    <StackScreen {...headerProps}>
       <View className="grow justify-center px-3 py-8">
         <Text variant="display" align="center">
           {formatPercent(percent)}
@@ -43,6 +40,13 @@ export function TaskProgressScreen({
           {label}
         </Text>
         <ProgressBar percent={percent} label={label} height={6} className="mt-6" />
+        {/* Not in the footer, where a double tap on the starting button would reach it. */}
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onCancel}
+          className="mt-8 min-w-40 self-center"
+        />
       </View>
     </StackScreen>
   );

@@ -10,5 +10,5 @@ export function renderText(tag: string, className: string, text: string): string
   const trimmedText = text.trim();
   if (trimmedText === '') return '';
   const classNames = needsSystemFont(trimmedText) ? `${className} system-font` : className;
-  return `<${tag} class="${classNames}" dir="auto">${escapeHtml(trimmedText)}</${tag}>`;
+  return `<${tag} class="${classNames}">${escapeHtml(trimmedText)}</${tag}>`;
 }

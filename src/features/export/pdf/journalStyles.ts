@@ -25,6 +25,7 @@ body {
   widows: 2;
 }
 h1, h2, h3 { font-family: Heading, serif; font-weight: 600; line-height: 1.25; }
+h3, p, blockquote { unicode-bidi: plaintext; }
 .overline { font-size: 8pt; letter-spacing: 1.4pt; text-transform: uppercase; color: ${colors.accent}; }
 .definitions { position: absolute; width: 0; height: 0; }
 
@@ -33,9 +34,9 @@ h1, h2, h3 { font-family: Heading, serif; font-weight: 600; line-height: 1.25; }
   flex-direction: column;
   align-items: center;
   justify-content: space-between;
-  height: 660pt;
-  margin: 16pt 6pt 0;
-  padding: 40pt;
+  height: 630pt;
+  margin: 46pt 20pt 0;
+  padding: 40pt 24pt;
   border: 3.5pt double ${colors.accent};
   text-align: center;
   page-break-inside: avoid;
@@ -62,15 +63,13 @@ h1, h2, h3 { font-family: Heading, serif; font-weight: 600; line-height: 1.25; }
   justify-content: space-between;
   padding-bottom: 8pt;
   border-bottom: 1pt solid ${colors.accent};
-  page-break-inside: avoid;
-  page-break-after: avoid;
 }
 .chapter-title { font-size: 24pt; }
 
 .book { padding-bottom: 12pt; border-bottom: 0.5pt solid ${colors.divider}; }
 .book:last-child { border-bottom: none; padding-bottom: 0; }
-.book-header { display: flex; align-items: center; gap: 16pt; padding-top: 12pt; page-break-inside: avoid; }
-.book-header:not(:last-child) { page-break-after: avoid; }
+.book-header { display: flex; align-items: center; gap: 16pt; padding-top: 12pt; }
+.book-header, .chapter-header { page-break-inside: avoid; page-break-after: avoid; }
 .book-summary { flex: 1; min-width: 0; text-align: left; }
 html[dir='rtl'] .book-summary { text-align: right; }
 .book-title { font-size: 14pt; }
@@ -80,9 +79,10 @@ html[dir='rtl'] .book-summary { text-align: right; }
 .rating { flex: none; width: 60pt; height: 12pt; color: ${colors.accent}; }
 html[dir='rtl'] .rating { transform: scaleX(-1); }
 
-.notes, .quote { margin-top: 10pt; margin-inline-start: 60pt; }
+.annotations { margin-inline-start: 60pt; }
+.notes, .quote { margin-top: 10pt; }
 .notes .overline { page-break-after: avoid; }
-.prose { white-space: pre-wrap; unicode-bidi: plaintext; }
+.prose { white-space: pre-wrap; }
 .quote { padding-inline-start: 12pt; border-inline-start: 1.5pt solid ${colors.divider}; }
 .quote-text { font-size: 11pt; font-style: italic; }
 .unbroken { page-break-inside: avoid; }

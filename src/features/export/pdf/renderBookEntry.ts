@@ -11,7 +11,7 @@ const MAX_UNBROKEN_TEXT_LENGTH = 600;
 
 function renderBlock(className: string, text: string, contentHtml: string): string {
   const classNames = text.length <= MAX_UNBROKEN_TEXT_LENGTH ? `${className} unbroken` : className;
-  return `<div class="${classNames}">${contentHtml}</div>`;
+  return `<div class="${classNames}" dir="auto">${contentHtml}</div>`;
 }
 
 function renderRating({ t }: JournalLocale, rating: number | null): string {
@@ -61,7 +61,9 @@ export function renderBookEntry(
       </div>
       ${renderRating(locale, book.rating)}
     </header>
-    ${renderNotes(locale, book.notes)}
-    ${quotes.map((quote) => renderQuote(locale, quote)).join('')}
+    <div class="annotations">
+      ${renderNotes(locale, book.notes)}
+      ${quotes.map((quote) => renderQuote(locale, quote)).join('')}
+    </div>
   </article>`;
 }

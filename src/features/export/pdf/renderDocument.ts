@@ -27,7 +27,7 @@ function renderContentsRow(locale: JournalLocale, { status, books }: Chapter): s
   return `<div class="contents-row">
     ${renderText('span', 'contents-title', getChapterTitle(locale, status))}
     <span class="leader"></span>
-    ${renderText('span', 'contents-count', locale.formatNumber(books.length))}
+    ${renderText('span', 'contents-count', locale.t('common.bookCount', { count: books.length }))}
   </div>`;
 }
 
