@@ -36,13 +36,11 @@ export function listWatchBooks(database: Database): Promise<WatchBookFields[]> {
     .execute();
 }
 
-/** Also reads `sessions`, because a restored backup has sessions without a delivery row. */
 async function isAlreadyDelivered(database: Database, sessionId: string): Promise<boolean> {
   const row = await database
     .selectFrom('watchDeliveries')
     .select('sessionId')
     .where('sessionId', '=', sessionId)
-    .unionAll(database.selectFrom('sessions').select('id as sessionId').where('id', '=', sessionId))
     .executeTakeFirst();
   return row !== undefined;
 }

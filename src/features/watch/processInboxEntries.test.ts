@@ -38,6 +38,13 @@ describe('processInboxEntries', () => {
     expect(context.watch.app.getPendingCount()).toBe(1);
   });
 
+  it('does not count a session whose book was deleted as stored', async () => {
+    const context = await createContext();
+    context.watch.app.logSession({ bookId: 'deleted-book' });
+
+    expect(await drainInbox(context)).toEqual({ storedCount: 0, failedCount: 0 });
+  });
+
   it('stores the session that follows a malformed payload', async () => {
     const context = await createContext();
     context.watch.app.logSession({ localDate: 'invalid' });
