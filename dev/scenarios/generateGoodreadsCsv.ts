@@ -24,7 +24,8 @@ function generateReview(random: Random): string {
     () => `${generateText(random, random.getInteger(10, 60))}.`,
   );
   const emphasis = random.getBoolean(0.3) ? ` <i>${generateText(random, 3)}</i>` : '';
-  return paragraphs.join('<br/><br/>') + emphasis;
+  const link = random.getBoolean(0.1) ? ' <a href="https://example.com">Notes &amp; more</a>' : '';
+  return paragraphs.join('<br/><br/>') + emphasis + link;
 }
 
 function generateRow(random: Random, shelfNames: string[]): Record<string, string | number> {

@@ -61,7 +61,7 @@ export default async function visitImport(context: TourContext) {
   await captureWithText('refused', t('import.refusal.noTitleColumn'));
 
   await pickFile(t('import.chooseAnotherFile'), ['Title,Author', ...SAMPLE_DUPLICATES].join('\n'));
-  await captureWithText('nothing-new', t('import.nothingToImport'));
+  await captureWithText('nothing-new', t('import.alreadyInLibrary'));
 
   const resumeReading = await suspendYields(page);
   await pickFile(t('import.chooseAnotherFile'), GOODREADS_CSV);

@@ -1,6 +1,8 @@
+const NON_ASCII = /[\u0080-\uffff]/;
+
 /** Trims `text` and replaces each whitespace run with one space. Keeps zero-width joiners. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Returns the number of code points in `text`, as SQLite's `length()` does. */
@@ -13,5 +15,6 @@ export function countCharacters(text: string): number {
  * The round trip through upper case unifies ß with ss, ς with σ and ı with i.
  */
 export function foldCase(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
   return text.toLowerCase().toUpperCase().toLowerCase().replaceAll('i\u0307', 'i').normalize('NFC');
 }

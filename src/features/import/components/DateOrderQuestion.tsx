@@ -1,3 +1,5 @@
+import CircleIcon from '@hugeicons/core-free-icons/CircleIcon';
+import RadioButtonIcon from '@hugeicons/core-free-icons/RadioButtonIcon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,8 +28,9 @@ export function DateOrderQuestion({ date, value, onChange }: DateOrderQuestionPr
           <ListRow
             key={dateOrder}
             role="radio"
+            icon={dateOrder === value ? RadioButtonIcon : CircleIcon}
             label={formatDate(date[dateOrder])}
-            description={t(`import.dateOrder.${dateOrder}`)}
+            value={t(`import.dateOrder.${dateOrder}`)}
             isChecked={dateOrder === value}
             onPress={() => onChange(dateOrder)}
           />

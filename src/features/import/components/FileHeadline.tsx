@@ -1,32 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import type { PlannedFile } from '../hooks/useCsvFile';
 
-import { ImportHeadline } from './ImportHeadline';
-
 interface FileHeadlineProps {
   file: PlannedFile;
   bookCount: number;
-  captionKey: 'import.readyCaption' | 'import.addedCaption';
+  /** Completes the sentence that `bookCount` starts. */
+  caption: string;
 }
 
-/** Shows and announces how many books the file gives. */
-export function FileHeadline({ file, bookCount, captionKey }: FileHeadlineProps): ReactNode {
+export function FileHeadline({ file, bookCount, caption }: FileHeadlineProps): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatNumber } = useLocalization();
-  const figure = bookCount > 0 ? formatNumber(bookCount) : undefined;
-  const caption = figure ? t(captionKey, { count: bookCount }) : t('import.nothingToImport');
-  useAnnouncement(figure ? `${figure} ${caption}` : caption);
+  const label = `${formatNumber(bookCount)} ${caption}`;
+  useAnnouncement(label);
 
   return (
-    <ImportHeadline
-      figure={figure}
-      caption={caption}
-      details={formatDetails([file.fileName, t('import.rowCount', { count: file.plan.rowCount })])}
-    />
+    <View className="gap-0.5 pt-1">
+      <View accessible role="heading" aria-label={label}>
+        <Text variant="display" align="center">
+          {formatNumber(bookCount)}
+        </Text>
+        <Text variant="heading" align="center">
+          {caption}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {formatDetails([file.fileName, t('import.rowCount', { count: file.plan.rowCount })])}
+      </Text>
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import Book02Icon from '@hugeicons/core-free-icons/Book02Icon';
-import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
 import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon';
 import PieChartIcon from '@hugeicons/core-free-icons/PieChartIcon';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
 import { Section } from '@/components/layout/Section';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { ShelfIllustration } from '@/components/shelves/ShelfIllustration';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Notice } from '@/components/states/Notice';
 
@@ -38,7 +38,7 @@ export function PickStep({ error, onPickFile }: PickStepProps): ReactNode {
     >
       {error && <Notice message={t(`import.refusal.${error.reason}`, { replace: error })} />}
       <EmptyState
-        icon={FileImportIcon}
+        illustration={error ? undefined : <ShelfIllustration />}
         title={t('import.pickTitle')}
         message={t('import.pickMessage')}
       />

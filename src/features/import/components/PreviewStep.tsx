@@ -62,7 +62,11 @@ export function PreviewStep({
         )
       }
     >
-      <FileHeadline file={file} bookCount={bookCount} captionKey="import.readyCaption" />
+      <FileHeadline
+        file={file}
+        bookCount={bookCount}
+        caption={t('import.readyCaption', { count: bookCount })}
+      />
       {bookCount > 0 && (
         <>
           {dateOrder === null && (

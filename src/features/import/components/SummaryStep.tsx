@@ -48,7 +48,11 @@ export function SummaryStep({ file, summary, onFindCovers, onDone }: SummaryStep
         </ButtonRow>
       }
     >
-      <FileHeadline file={file} bookCount={addedCount} captionKey="import.addedCaption" />
+      <FileHeadline
+        file={file}
+        bookCount={addedCount}
+        caption={t('import.addedCaption', { count: addedCount })}
+      />
       <ListGroup>
         {totals.map(({ icon, label, count }) => (
           <ListRow key={label} icon={icon} label={label} value={formatNumber(count)} />

@@ -33,7 +33,7 @@ export interface ColumnLayout {
 }
 
 export function isTitleHeader(cell: string): boolean {
-  return TITLE_HEADER.test(cell) && KNOWN_HEADER_KEYWORDS.has(toKeyword(cell));
+  return cell !== '' && TITLE_HEADER.test(cell) && KNOWN_HEADER_KEYWORDS.has(toKeyword(cell));
 }
 
 export function countKnownHeaders(cells: string[]): number {

@@ -4,7 +4,22 @@ import { cleanMultilineText, cleanName, splitAuthorNames, splitNames } from '../
 import { convertReviewToText } from '../values/reviewText';
 import { readShelving } from '../values/shelving';
 
-import type { SourceFormat } from './sourceFormat';
+import type { CellGetter, SourceFormat } from './sourceFormat';
+
+function joinNotes(review: string, privateNotes: string): string {
+  if (review === '' && privateNotes === '') return '';
+  return [convertReviewToText(review), privateNotes]
+    .map(cleanMultilineText)
+    .filter((text) => text !== '')
+    .join('\n\n');
+}
+
+function readAuthors(getCell: CellGetter): string[] {
+  const firstAuthor = cleanName(getCell('author'));
+  return [firstAuthor]
+    .concat(splitAuthorNames(getCell('authors')), splitAuthorNames(getCell('additionalAuthors')))
+    .filter((name, index, names) => name !== '' && names.indexOf(name) === index);
+}
 
 /** Also reads a table that a reader typed, which can have Authors, Status and Shelves columns. */
 export const GOODREADS_FORMAT: SourceFormat = {
@@ -15,21 +30,18 @@ export const GOODREADS_FORMAT: SourceFormat = {
     readCount: 'Read Count',
   },
 
-  readFields: (getCell) => ({
-    title: cleanName(getCell('title')),
-    authors: [
-      cleanName(getCell('author')),
-      ...splitAuthorNames(getCell('authors')),
-      ...splitAuthorNames(getCell('additionalAuthors')),
-    ].filter((name, index, names) => name !== '' && names.indexOf(name) === index),
-    ...readShelving(
+  readFields(getCell) {
+    const { status, shelfNames } = readShelving(
       getCell('exclusiveShelf') || getCell('status'),
       splitNames(getCell('bookshelves') || getCell('shelves').replaceAll(';', ',')),
-    ),
-    notes: [convertReviewToText(getCell('review')), getCell('privateNotes')]
-      .map(cleanMultilineText)
-      .filter((text) => text !== '')
-      .join('\n\n'),
-    quoteTexts: [],
-  }),
+    );
+    return {
+      title: cleanName(getCell('title')),
+      authors: readAuthors(getCell),
+      status,
+      shelfNames,
+      notes: joinNotes(getCell('review'), getCell('privateNotes')),
+      quoteTexts: [],
+    };
+  },
 };

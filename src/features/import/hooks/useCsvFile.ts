@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { useCancellableTask } from '@/components/useCancellableTask';
 import { useDatabase } from '@/queries/DatabaseContext';
-import type { PickedDocument } from '@/services/pickers';
 import { useServices } from '@/services/ServicesContext';
+import type { TaskOptions } from '@/services/taskOptions';
 import { deleteTemporaryFile } from '@/services/temporaryFiles';
 
 import type { ImportPlan } from '../plan/importPlan';
@@ -10,8 +11,6 @@ import { planImport } from '../plan/planImport';
 import { CsvRefusalError, type CsvRefusal } from '../table/CsvRefusalError';
 import { readCsvText } from '../table/readCsvText';
 import type { DateOrder } from '../values/dates';
-
-import { useCancellation } from './useCancellation';
 
 export type FileError = CsvRefusal | { reason: 'readFailed' };
 
@@ -23,13 +22,11 @@ export interface PlannedFile {
   dateOrder: DateOrder | null;
 }
 
-type FileState =
-  | { step: 'picking'; error: FileError | null }
-  | { step: 'reading'; fileName: string }
-  | PlannedFile;
+type FileState = { step: 'picking'; error: FileError | null } | { step: 'reading' } | PlannedFile;
 
 interface CsvFile {
   file: FileState;
+  readPercent: number;
   pickFile(): Promise<void>;
   cancelReading(): void;
   setDateOrder(dateOrder: DateOrder): void;
@@ -45,30 +42,33 @@ function toFileError(error: unknown): FileError {
 export function useCsvFile(): CsvFile {
   const { clock, documentPicker, files } = useServices();
   const database = useDatabase();
-  const { createSignal, cancelOperation } = useCancellation();
+  const { percent, runTask, cancelTask } = useCancellableTask();
   const [file, setFile] = useState(INITIAL_STATE);
 
-  async function planDocument({ uri, name }: PickedDocument, signal: AbortSignal): Promise<void> {
-    setFile({ step: 'reading', fileName: name });
+  async function pickAndPlanFile(taskOptions: TaskOptions): Promise<FileState> {
+    const pickedDocument = await documentPicker.pickDocument();
+    if (pickedDocument === null) return file;
+
+    const { uri, name } = pickedDocument;
+    setFile({ step: 'reading' });
     const text = await readCsvText(files, uri).finally(() => deleteTemporaryFile(files, uri));
-    const plan = await planImport({ database, clock }, text, signal);
-    setFile({ step: 'planned', fileName: name, plan, dateOrder: plan.dateOrder });
+    const plan = await planImport({ database, clock }, text, taskOptions);
+    return { step: 'planned', fileName: name, plan, dateOrder: plan.dateOrder };
   }
 
   async function pickFile(): Promise<void> {
-    const signal = createSignal();
-    try {
-      const pickedDocument = await documentPicker.pickDocument();
-      if (pickedDocument !== null) await planDocument(pickedDocument, signal);
-    } catch (error) {
-      setFile({ step: 'picking', error: signal.aborted ? null : toFileError(error) });
-    }
+    const outcome = await runTask(pickAndPlanFile);
+    if (outcome.status === 'completed') setFile(outcome.result);
+    if (outcome.status === 'cancelled') setFile(INITIAL_STATE);
+    if (outcome.status === 'failed')
+      setFile({ step: 'picking', error: toFileError(outcome.error) });
   }
 
   return {
     file,
+    readPercent: percent,
     pickFile,
-    cancelReading: cancelOperation,
+    cancelReading: cancelTask,
     setDateOrder(dateOrder) {
       if (file.step === 'planned') setFile({ ...file, dateOrder });
     },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/ToastProvider';
+import { useCancellableTask } from '@/components/useCancellableTask';
 import { isProActive } from '@/domain/entitlement';
 import { useDatabaseMutation } from '@/queries/useDatabaseMutation';
 import { useServices } from '@/services/ServicesContext';
@@ -9,13 +10,11 @@ import { useStores } from '@/stores/stores';
 
 import type { ImportPlan } from '../plan/importPlan';
 import type { DateOrder } from '../values/dates';
-import { writeImport, type ImportProgress, type ImportSummary } from '../write/writeImport';
-
-import { useCancellation } from './useCancellation';
+import { writeImport, type ImportSummary } from '../write/writeImport';
 
 interface ImportWrite {
-  /** Null unless an import is running. */
-  progress: ImportProgress | null;
+  isImporting: boolean;
+  percent: number;
   summary: ImportSummary | null;
   startImport(plan: ImportPlan, dateOrder: DateOrder): Promise<void>;
   cancelImport(): void;
@@ -26,8 +25,8 @@ export function useImportWrite(): ImportWrite {
   const { clock } = useServices();
   const { entitlement } = useStores();
   const toast = useToast();
-  const { createSignal, cancelOperation } = useCancellation();
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const { percent, runTask, cancelTask } = useCancellableTask();
+  const [isImporting, setIsImporting] = useState(false);
   const [summary, setSummary] = useState<ImportSummary | null>(null);
   // startImport reports the error, because a cancellation is no failure.
   const importMutation = useDatabaseMutation(writeImport, { onError: () => {} });
@@ -35,17 +34,16 @@ export function useImportWrite(): ImportWrite {
   async function startImport(plan: ImportPlan, dateOrder: DateOrder): Promise<void> {
     // Read from the store: the Paywall calls a closure from before the purchase.
     const isPro = isProActive(entitlement.getState(), clock.getNow());
-    const signal = createSignal();
-    try {
-      const options = { plan, dateOrder, isPro, signal, onProgress: setProgress };
-      setSummary(await importMutation.mutateAsync(options));
-    } catch {
-      if (signal.aborted) toast.showSuccess(t('import.cancelled'));
-      else toast.showError(t('errors.writeFailed'));
-    } finally {
-      setProgress(null);
-    }
+    setIsImporting(true);
+    const outcome = await runTask((taskOptions) =>
+      importMutation.mutateAsync({ plan, dateOrder, isPro, ...taskOptions }),
+    );
+    setIsImporting(false);
+
+    if (outcome.status === 'completed') setSummary(outcome.result);
+    if (outcome.status === 'cancelled') toast.showSuccess(t('import.cancelled'));
+    if (outcome.status === 'failed') toast.showError(t('errors.writeFailed'));
   }
 
-  return { progress, summary, startImport, cancelImport: cancelOperation };
+  return { isImporting, percent, summary, startImport, cancelImport: cancelTask };
 }

@@ -2,12 +2,14 @@ import { countRows } from '@/database/rowCounts';
 import type { Database, WriteContext } from '@/database/schema';
 import { listShelves } from '@/database/shelfRepository';
 import { getShelfNameKey } from '@/domain/shelf';
+import type { TaskOptions } from '@/services/taskOptions';
 
 import type { ColumnLayout } from '../formats/columnLayout';
 import { parseTable, type TableRow } from '../table/parseTable';
 import { visitInTimeSlices } from '../timeSlices';
 import { cleanName } from '../values/cellText';
 
+import { createCellParsers } from './cellParsers';
 import { collectDateEvidence, inferDateOrder, type DateEvidence } from './dateOrder';
 import { addRowToIndex, findDuplicate, loadDuplicateIndex } from './duplicateIndex';
 import type { FailedRow, FailureReason, ImportPlan, NewRow, SkippedRow } from './importPlan';
@@ -42,11 +44,11 @@ async function countNewShelves(database: Database, rows: NewRow[]): Promise<numb
 export async function planImport(
   { database, clock }: Pick<WriteContext, 'database' | 'clock'>,
   text: string,
-  signal?: AbortSignal,
+  { signal, onProgress }: Partial<TaskOptions> = {},
 ): Promise<ImportPlan> {
   const duplicateIndex = await loadDuplicateIndex(database);
   const { layout, rows } = await parseTable(text, signal);
-  const currentYear = clock.getNow().getFullYear();
+  const parsers = createCellParsers(clock.getNow().getFullYear());
 
   const newRows: NewRow[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -60,7 +62,7 @@ export async function planImport(
       failedRows.push(toFailedRow(row, row.defect));
       return;
     }
-    const entry = readEntry(row.cells, layout, currentYear);
+    const entry = readEntry(row.cells, layout, parsers);
     collectDateEvidence(dateEvidence, entry, row.rowNumber);
     if (entry.title === '' || isTotalsRow(entry, row, layout)) {
       failedRows.push(toFailedRow(row, entry.title === '' ? 'noTitle' : 'totalsRow'));
@@ -77,14 +79,17 @@ export async function planImport(
       skippedRows.push(skippedRow);
     }
   }
-  await visitInTimeSlices(rows, classifyRow, signal);
+  await visitInTimeSlices(rows, classifyRow, {
+    signal,
+    onYield: (visitedCount) => onProgress?.(visitedCount / rows.length),
+  });
 
   const namesBySpelling = assignShelfNames([...shelfSpellings]);
   function applyShelfNames({ entry }: NewRow): void {
     const names = entry.shelfNames.map((spelling) => namesBySpelling.get(spelling) ?? spelling);
     entry.shelfNames = [...new Set(names)];
   }
-  await visitInTimeSlices(newRows, applyShelfNames, signal);
+  await visitInTimeSlices(newRows, applyShelfNames, { signal });
 
   return {
     rowCount: rows.length,

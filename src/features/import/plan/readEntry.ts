@@ -1,26 +1,20 @@
-import { MAX_PAGE_COUNT, type BookFormat, type BookStatus } from '@/domain/book';
+import type { BookFormat, BookStatus } from '@/domain/book';
 
 import type { ColumnLayout } from '../formats/columnLayout';
 import type { CellGetter, SourceFields } from '../formats/sourceFormat';
-import { parseBookFormat } from '../values/bookFormat';
-import { toValueText } from '../values/cellText';
 import { splitDateRanges } from '../values/dateRanges';
-import { parseDate, type ParsedDate } from '../values/dates';
-import { parseCount, parseIsbnCell, parseRating } from '../values/numbers';
+import type { ParsedDate } from '../values/dates';
+import { parseUnpaddedIsbn, toIsbnText } from '../values/isbnCell';
+
+import { UNREADABLE, type CellParsers, type CellValue } from './cellParsers';
 
 /** A lower page count on an audiobook is its number of hours or discs. */
 const MIN_AUDIOBOOK_PAGE_COUNT = 50;
-const MAX_READ_COUNT = 999;
 /** A spreadsheet writes hashes for a date that does not fit its column. */
-const DATE_LIKE_TEXT = /\d|^#+$/;
+const DATE_LIKE_TEXT = /\d|##/;
 
 export const UNREADABLE_KINDS = ['date', 'rating', 'count', 'isbn', 'shortRow'] as const;
 export type UnreadableKind = (typeof UNREADABLE_KINDS)[number];
-
-export interface ParsedRange {
-  start: ParsedDate | null;
-  end: ParsedDate | null;
-}
 
 /** The values of one row. Its dates are resolved later, when the file's date order is known. */
 export interface ImportEntry extends SourceFields {
@@ -34,12 +28,38 @@ export interface ImportEntry extends SourceFields {
   readCount: number;
   dateAdded: ParsedDate | null;
   dateRead: ParsedDate | null;
-  readRanges: ParsedRange[];
+  readRanges: { start: ParsedDate | null; end: ParsedDate | null }[];
   /** One item for each value that is left empty because it could not be read. */
   unreadableKinds: UnreadableKind[];
 }
 
-export function readEntry(cells: string[], layout: ColumnLayout, currentYear: number): ImportEntry {
+function parseIsbnCells(getCell: CellGetter): CellValue<string> {
+  const isbn13Text = toIsbnText(getCell('isbn13'));
+  const isbnText = toIsbnText(getCell('isbn'));
+  const isbn = parseUnpaddedIsbn(isbn13Text) ?? parseUnpaddedIsbn(isbnText);
+  // An ASIN or a placeholder starts with a letter, and is no damaged ISBN.
+  return isbn ?? (/^\d/.test(isbn13Text || isbnText) ? UNREADABLE : null);
+}
+
+function parseCurrentPage(
+  cell: string,
+  pageCount: number | null,
+  parsers: CellParsers,
+): CellValue<number> {
+  const page = parsers.parsePage(cell);
+  return typeof page === 'number' && page > (pageCount ?? Infinity) ? UNREADABLE : page;
+}
+
+/** A row without a known status is finished if it has a Date Read, even an unreadable one. */
+function inferStatus(dateReadCell: string, dateRead: ParsedDate | null): BookStatus {
+  return dateRead !== null || DATE_LIKE_TEXT.test(dateReadCell) ? 'finished' : 'want';
+}
+
+export function readEntry(
+  cells: string[],
+  layout: ColumnLayout,
+  parsers: CellParsers,
+): ImportEntry {
   const unreadableKinds: UnreadableKind[] =
     cells.length < layout.requiredCellCount ? ['shortRow'] : [];
 
@@ -48,58 +68,40 @@ export function readEntry(cells: string[], layout: ColumnLayout, currentYear: nu
     return index === undefined ? '' : (cells[index] ?? '');
   };
 
-  function readValue<Value>(
-    kind: UnreadableKind,
-    cell: string,
-    parseText: (text: string) => Value | null,
-  ): Value | null {
-    const text = toValueText(cell);
-    if (text === '') return null;
-    const value = parseText(text);
-    if (value === null) unreadableKinds.push(kind);
-    return value;
-  }
-
-  function readDate(cell: string): ParsedDate | null {
-    return readValue('date', cell, (text) => parseDate(text, currentYear));
-  }
-
-  function readCount(cell: string, maximum: number): number | null {
-    return readValue('count', cell, (text) => parseCount(text, maximum));
-  }
-
-  function readIsbn(): string | null {
-    const isbn13Text = toValueText(getCell('isbn13'));
-    const isbnText = toValueText(getCell('isbn'));
-    const isbn = parseIsbnCell(isbn13Text) ?? parseIsbnCell(isbnText);
-    // An ASIN or a placeholder starts with a letter, and is no damaged ISBN.
-    if (isbn === null && /^\d/.test(isbn13Text || isbnText)) unreadableKinds.push('isbn');
-    return isbn;
+  function acceptValue<Value>(kind: UnreadableKind, value: CellValue<Value>): Value | null {
+    if (value !== UNREADABLE) return value;
+    unreadableKinds.push(kind);
+    return null;
   }
 
   const fields = layout.format.readFields(getCell);
-  const hasDateRead = DATE_LIKE_TEXT.test(toValueText(getCell('dateRead')));
-  const status = fields.status ?? (hasDateRead ? 'finished' : 'want');
-  const format = parseBookFormat(getCell('binding'));
-  const statedPageCount = readCount(getCell('pageCount'), MAX_PAGE_COUNT) ?? 0;
+  const dateRead = acceptValue('date', parsers.parseDate(getCell('dateRead')));
+  const status = fields.status ?? inferStatus(getCell('dateRead'), dateRead);
+  const format = parsers.parseFormat(getCell('binding'));
+  const statedPageCount = acceptValue('count', parsers.parsePage(getCell('pageCount'))) ?? 0;
   const minPageCount = format === 'audio' ? MIN_AUDIOBOOK_PAGE_COUNT : 1;
   const pageCount = statedPageCount >= minPageCount ? statedPageCount : null;
+  const statedPage = parseCurrentPage(getCell('currentPage'), pageCount, parsers);
   const defaultPage = status === 'finished' ? (pageCount ?? 0) : 0;
 
   return {
-    ...fields,
+    title: fields.title,
+    authors: fields.authors,
+    shelfNames: fields.shelfNames,
+    notes: fields.notes,
+    quoteTexts: fields.quoteTexts,
     status,
-    isbn: readIsbn(),
+    isbn: acceptValue('isbn', parseIsbnCells(getCell)),
     format,
     pageCount,
-    currentPage: readCount(getCell('currentPage'), pageCount ?? MAX_PAGE_COUNT) ?? defaultPage,
-    rating: readValue('rating', getCell('rating'), parseRating) || null,
-    readCount: readCount(getCell('readCount'), MAX_READ_COUNT) ?? 0,
-    dateAdded: readDate(getCell('dateAdded')),
-    dateRead: readDate(getCell('dateRead')),
+    currentPage: acceptValue('count', statedPage) ?? defaultPage,
+    rating: acceptValue('rating', parsers.parseRating(getCell('rating'))) || null,
+    readCount: acceptValue('count', parsers.parseReadCount(getCell('readCount'))) ?? 0,
+    dateAdded: acceptValue('date', parsers.parseDate(getCell('dateAdded'))),
+    dateRead,
     readRanges: splitDateRanges(getCell('datesRead')).map(([start, end]) => ({
-      start: readDate(start),
-      end: readDate(end),
+      start: acceptValue('date', parsers.parseDate(start)),
+      end: acceptValue('date', parsers.parseDate(end)),
     })),
     unreadableKinds,
   };

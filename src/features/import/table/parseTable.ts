@@ -89,16 +89,22 @@ export async function parseTable(text: string, signal?: AbortSignal): Promise<Cs
   const { cells: headerCells, delimiter, lineIndex } = findHeader(lines);
   const layout = getColumnLayout(headerCells);
 
+  // Elsewhere, the spaces around a note belong to it.
+  const isPadded = headerCells.some((cell) => cell.startsWith(' '));
   const records: NumberedRecord[] = [];
   let rowNumber = lineIndex + 1;
   await visitInTimeSlices(
     readRecords(lines.slice(lineIndex + 1), { delimiter, columnCount: headerCells.length }),
     ({ cells, isMalformed }) => {
       rowNumber++;
-      const record = { cells, isMalformed, rowNumber };
+      const record = {
+        cells: isPadded ? cells.map((cell) => cell.trim()) : cells,
+        isMalformed,
+        rowNumber,
+      };
       if (!isEmptyRecord(cells) && !isRepeatedHeader(record, headerCells)) records.push(record);
     },
-    signal,
+    { signal },
   );
   await yieldToEventLoop();
   return { layout, rows: markDefects(records, headerCells) };

@@ -1,6 +1,7 @@
 import { parse, type ParseResult } from 'papaparse';
 
 const WINDOW_LINE_COUNT = 128;
+const UNCLOSED_PADDED_QUOTE = /^ +"[^"]*(""[^"]*)*$/;
 
 export interface CsvRecord {
   cells: string[];
@@ -34,9 +35,14 @@ function countLines(cells: string[]): number {
   return cells.join('').split('\n').length;
 }
 
-/** Returns whether a padded cell opens a quote that `removeSpacesBeforeQuotes` found no end for. */
-function hasUnclosedPaddedQuote(cells: string[]): boolean {
-  return cells.some((cell) => cell.startsWith(' ') && /^ +"[^"]*(""[^"]*)*$/.test(cell));
+/** Returns whether a cell opens a quote after a space, and `removeSpacesBeforeQuotes` found no end. */
+function hasUnclosedPaddedQuote(cells: string[], recordText: string, delimiter: string): boolean {
+  if (!recordText.includes(' "')) return false;
+  // The same characters inside a valid quoted cell do not directly follow a delimiter.
+  return cells.some(
+    (cell) =>
+      UNCLOSED_PADDED_QUOTE.test(cell) && (delimiter + recordText).includes(delimiter + cell),
+  );
 }
 
 /** Two stray quotes enclose the rows between them in what parses as one valid cell. */
@@ -59,6 +65,7 @@ interface WindowResult {
 function parseWindow(lines: string[], shape: TableShape): WindowResult {
   const { data, errors } = parseLines(lines, shape.delimiter);
   const [firstError] = errors;
+  const hasMultilineRecord = data.length <= lines.length;
   const result: WindowResult = { validRecords: [], validLineCount: 0, defect: null };
 
   for (const cells of data) {
@@ -67,10 +74,14 @@ function parseWindow(lines: string[], shape: TableShape): WindowResult {
       const defect = firstError.code === 'MissingQuotes' ? 'unclosedQuote' : 'strayQuote';
       return { ...result, defect };
     }
-    if (hasUnclosedPaddedQuote(cells)) return { ...result, defect: 'unclosedQuote' };
 
-    const endIndex = result.validLineCount + countLines(cells);
-    if (isEachLineARow(lines.slice(result.validLineCount, endIndex), shape)) {
+    const endIndex = result.validLineCount + (hasMultilineRecord ? countLines(cells) : 1);
+    const recordLines = lines.slice(result.validLineCount, endIndex);
+    if (hasUnclosedPaddedQuote(cells, recordLines.join('\n'), shape.delimiter)) {
+      const canWindowGrow = lines.length < WINDOW_LINE_COUNT;
+      return { ...result, defect: canWindowGrow ? 'unclosedQuote' : 'strayQuote' };
+    }
+    if (isEachLineARow(recordLines, shape)) {
       return { ...result, defect: 'strayQuote' };
     }
     result.validRecords.push(cells);

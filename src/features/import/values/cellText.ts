@@ -5,6 +5,8 @@ import { toAsciiDigits } from '@/domain/wholeNumber';
 const CONTROL_CHARACTERS = /\u001b\[[\d;]*m|[\u0000-\u0008\u000e-\u001f\u007f]/g;
 /** Accents, Hangul jamo and kana voicing marks, which macOS stores as separate characters. */
 const DECOMPOSED_CHARACTER = /[\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
+/** Words of printable Latin characters between single spaces, which need no cleaning. */
+const CLEAN_NAME = /^[!-~À-ɏ]+( [!-~À-ɏ]+)*$/;
 const KEYWORD_PUNCTUATION = /[\s!-/:-@[-`{-~‘’\u2010-\u2015]/g;
 const AUTHOR_SEPARATOR = /,(?!\s*(?:jr|sr|ii|iii|iv|ph\.? ?d|m\.?d)\.?\s*(?:,|$))/i;
 const TEXT_WRAPPING = /^="(.*)"$|^'(.*)$/;
@@ -23,6 +25,7 @@ export function cleanMultilineText(text: string): string {
 
 /** Returns a title, author or shelf name on one line. */
 export function cleanName(text: string): string {
+  if (text === '' || CLEAN_NAME.test(text)) return text;
   return collapseWhitespace(cleanMultilineText(text));
 }
 
@@ -46,7 +49,6 @@ export function toKeyword(text: string): string {
 
 /** Returns a number, date or ISBN cell in ASCII digits, without `="…"` or a leading apostrophe. */
 export function toValueText(cell: string): string {
-  if (cell === '') return cell;
   const text = toAsciiDigits(cell.normalize('NFKC')).replace(DIRECTION_MARKS, '');
   return text.trim().replace(TEXT_WRAPPING, '$1$2').trim();
 }

@@ -17,6 +17,7 @@ function splitRange(range: string): [start: string, end: string] {
 
 /** Splits a StoryGraph Dates Read cell, such as `2023/05/02-2023/05/19, 2025/02/20`. */
 export function splitDateRanges(cell: string): [start: string, end: string][] {
+  if (cell === '') return [];
   return cell
     .split(RANGE_LIST_SEPARATOR)
     .map((range) => range.trim())

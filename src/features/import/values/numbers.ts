@@ -1,15 +1,10 @@
 import { MAX_RATING, RATING_STEP } from '@/domain/book';
-import { parseIsbn } from '@/domain/isbn';
 import { parseWholeNumber } from '@/domain/wholeNumber';
 
 const DECIMAL_NUMBER = /^\+?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const COUNT_SUFFIX = /([.,]0{1,2})?\s*(pages?|pp?\.?)?$/i;
 const RATING_SUFFIX = /\s*((\/|out of)\s*5)?\s*(stars?|[★⭐]\ufe0f?)?$/i;
 const STAR_SYMBOLS = /^([★⭐]\ufe0f?)*☆*$/;
-/** Scientific notation that still has all 13 digits. */
-const UNROUNDED_ISBN13 = /^(9)[.,](\d{12})e\+?12$/i;
-const UNPADDED_ISBN10 = /^\d{6,8}[\dX]$/i;
-const ISBN10_LENGTH = 10;
 
 function parseDecimal(text: string): number | null {
   const pointText = text.replace(/[,\u066b]/, '.');
@@ -29,12 +24,4 @@ export function parseRating(text: string): number | null {
     : parseDecimal(text.replace(RATING_SUFFIX, ''));
   if (rating === null || rating > MAX_RATING) return null;
   return Math.round(rating / RATING_STEP) * RATING_STEP;
-}
-
-/** Like `parseIsbn`, but also restores an ISBN that a spreadsheet stored as a number. */
-export function parseIsbnCell(text: string): string | null {
-  const digits = text
-    .replace(UNROUNDED_ISBN13, '$1$2')
-    .replace(/^=|[.,]0{1,2}$|[.,](?=\d{3})/g, '');
-  return parseIsbn(UNPADDED_ISBN10.test(digits) ? digits.padStart(ISBN10_LENGTH, '0') : digits);
 }

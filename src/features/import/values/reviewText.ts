@@ -14,6 +14,9 @@ const LITERAL_LESS_THAN = new RegExp(
 const GOODREADS_LINK =
   /\[(?:(?:b|bc|a|ai):([^|[\]]*)\|[^[\]]*|(?:book|bookcover|author|authorimage):([^|[\]]*)[^[\]]*)\]/gi;
 
+const LINE_BREAK_TAG = /<br *\/?>/gi;
+const EMPHASIS_TAG = /<\/?(?:b|i|u|em|strong)>/gi;
+
 const convertHtml = compile({
   wordwrap: false,
   preserveNewlines: true,
@@ -31,7 +34,11 @@ const convertHtml = compile({
 
 /** Converts the HTML and Goodreads links in `review` to plain text with the same line breaks. */
 export function convertReviewToText(review: string): string {
-  const html = review.replace(GOODREADS_LINK, '$1$2');
+  // Most reviews have no other markup than these tags, and so avoid the much slower HTML parser.
+  const html = review
+    .replace(GOODREADS_LINK, '$1$2')
+    .replace(LINE_BREAK_TAG, '\n')
+    .replace(EMPHASIS_TAG, '');
   const hasMarkup = html.includes('<') || html.includes('&');
   return hasMarkup ? convertHtml(html.replace(LITERAL_LESS_THAN, '&lt;')) : html;
 }

@@ -1,6 +1,7 @@
 import type { BookStatus } from '@/domain/book';
 
 import { cleanName, toKeyword } from './cellText';
+import { memoizeByText } from './memoizeByText';
 
 const STATUSES_BY_KEYWORD = new Map<string, BookStatus>([
   ['read', 'finished'],
@@ -29,12 +30,14 @@ interface Shelving {
   shelfNames: string[];
 }
 
+const getShelfKeyword = memoizeByText(toKeyword);
+
 function parseStatusKeyword(keyword: string): BookStatus | null {
   return STATUSES_BY_KEYWORD.get(keyword) ?? (DNF_KEYWORD.test(keyword) ? 'dnf' : null);
 }
 
 function isStatusName(name: string): boolean {
-  return parseStatusKeyword(toKeyword(name)) !== null;
+  return parseStatusKeyword(getShelfKeyword(name)) !== null;
 }
 
 /**
@@ -43,11 +46,11 @@ function isStatusName(name: string): boolean {
  */
 export function readShelving(statusCell: string, listedNames: string[]): Shelving {
   const statusName = cleanName(statusCell) || (listedNames.find(isStatusName) ?? '');
-  const statusKeyword = toKeyword(statusName);
+  const statusKeyword = getShelfKeyword(statusName);
   const status = parseStatusKeyword(statusKeyword);
 
   const shelfNames = listedNames.filter((name) => {
-    const keyword = toKeyword(name);
+    const keyword = getShelfKeyword(name);
     const isRepeatedStatus = status !== null && keyword === statusKeyword;
     return !isRepeatedStatus && !BUILT_IN_SHELF_KEYWORDS.has(keyword);
   });

@@ -6,6 +6,7 @@ import type { IdGenerator } from '@/services/system';
 import type { ImportEntry } from '../plan/readEntry';
 import { getReadHistory } from '../plan/readHistory';
 import type { DateOrder } from '../values/dates';
+import { memoizeByText } from '../values/memoizeByText';
 
 interface BuildOptions {
   ids: IdGenerator;
@@ -13,14 +14,14 @@ interface BuildOptions {
   dateOrder: DateOrder;
 }
 
+const getStartInstant = memoizeByText((localDate) => parseLocalDate(localDate).toISOString());
+
 export function buildImportedBook(
   entry: ImportEntry,
   { ids, now, dateOrder }: BuildOptions,
 ): ImportedBook {
   const { startedAt, finishedAt, dnfAt, pastReads } = getReadHistory(entry, dateOrder);
-  const createdAt = entry.dateAdded
-    ? parseLocalDate(entry.dateAdded[dateOrder]).toISOString()
-    : now;
+  const createdAt = entry.dateAdded ? getStartInstant(entry.dateAdded[dateOrder]) : now;
   const bookId = ids.createId();
 
   const book: Book = {

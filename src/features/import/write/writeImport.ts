@@ -2,6 +2,7 @@ import { insertImportedBooks } from '@/database/importRepository';
 import { countRows } from '@/database/rowCounts';
 import type { WriteContext } from '@/database/schema';
 import { getRemainingBookCapacity } from '@/domain/entitlement';
+import type { TaskOptions } from '@/services/taskOptions';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
 import {
@@ -17,20 +18,13 @@ import type { DateOrder } from '../values/dates';
 
 import { buildImportedBook } from './buildImportedBook';
 
-const MAX_BATCH_ROW_COUNT = 250;
+const MAX_BATCH_ROW_COUNT = 200;
 const MAX_BATCH_TEXT_LENGTH = 50_000;
 
-export interface ImportProgress {
-  writtenCount: number;
-  totalCount: number;
-}
-
-export interface WriteImportOptions {
+interface WriteImportOptions extends Partial<TaskOptions> {
   plan: ImportPlan;
   dateOrder: DateOrder;
   isPro: boolean;
-  signal?: AbortSignal;
-  onProgress?: (progress: ImportProgress) => void;
 }
 
 export interface ImportSummary {
@@ -89,18 +83,13 @@ export async function writeImport(
     const rows = plan.newRows.slice(0, getRemainingBookCapacity({ isPro, bookCount }));
 
     let writtenCount = 0;
-    async function reportProgress(): Promise<void> {
-      onProgress?.({ writtenCount, totalCount: rows.length });
-      await yieldToEventLoop();
-      signal?.throwIfAborted();
-    }
-
-    await reportProgress();
     for (const batch of splitIntoBatches(rows)) {
       const importedBooks = batch.map((entry) => buildImportedBook(entry, buildOptions));
       await insertImportedBooks(transaction, { clock, ids, isPro }, importedBooks);
       writtenCount += batch.length;
-      await reportProgress();
+      onProgress?.(writtenCount / rows.length);
+      await yieldToEventLoop();
+      signal?.throwIfAborted();
     }
     return writtenCount;
   });

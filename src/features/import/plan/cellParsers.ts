@@ -1,0 +1,42 @@
+import { MAX_PAGE_COUNT, type BookFormat } from '@/domain/book';
+
+import { parseBookFormat } from '../values/bookFormat';
+import { toValueText } from '../values/cellText';
+import { parseDate, type ParsedDate } from '../values/dates';
+import { memoizeByText } from '../values/memoizeByText';
+import { parseCount, parseRating } from '../values/numbers';
+
+const MAX_READ_COUNT = 999;
+
+export const UNREADABLE = Symbol('unreadable');
+
+/** Null stands for an empty cell. */
+export type CellValue<Value> = Value | null | typeof UNREADABLE;
+
+export interface CellParsers {
+  parseDate(cell: string): CellValue<ParsedDate>;
+  parsePage(cell: string): CellValue<number>;
+  parseReadCount(cell: string): CellValue<number>;
+  parseRating(cell: string): CellValue<number>;
+  parseFormat(cell: string): BookFormat;
+}
+
+function createCellParser<Value extends NonNullable<unknown>>(
+  parseText: (text: string) => Value | null,
+): (cell: string) => CellValue<Value> {
+  return memoizeByText<CellValue<Value>>((cell) => {
+    const text = toValueText(cell);
+    return text === '' ? null : (parseText(text) ?? UNREADABLE);
+  });
+}
+
+/** Returns the memoised parsers for one file. `currentYear` decides the century of a two-digit year. */
+export function createCellParsers(currentYear: number): CellParsers {
+  return {
+    parseDate: createCellParser((text) => parseDate(text, currentYear)),
+    parsePage: createCellParser((text) => parseCount(text, MAX_PAGE_COUNT)),
+    parseReadCount: createCellParser((text) => parseCount(text, MAX_READ_COUNT)),
+    parseRating: createCellParser(parseRating),
+    parseFormat: memoizeByText(parseBookFormat),
+  };
+}
