@@ -10,6 +10,10 @@ async function visitViews({ page, t, pressControl, captureState }: TourContext) 
     await page.mouse.move(160, 400);
     await page.mouse.wheel(0, 900);
     await captureState(`${view}-scrolled`);
+    await pressControl(t('tabs.Library'), 'tab');
+    await findControl(page, 'button', 'To the Lighthouse').click({ delay: LONG_PRESS_MS });
+    await captureState(`${view}-selection`);
+    await pressControl(t('selection.cancel'));
   }
 
   await findControl(page, 'button', t('library.sortBy')).waitFor();
@@ -38,7 +42,6 @@ async function visitSelection({ page, t, pressControl, captureState }: TourConte
     .getByRole('button', { name: t('status.finished') })
     .first()
     .click({ delay: LONG_PRESS_MS });
-  await captureState('selection');
   await pressControl(t('selection.selectAll'));
   await pressControl(t('tabs.Shelves'));
   await captureState('selection-shelves');

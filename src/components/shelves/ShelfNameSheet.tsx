@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string, type ObjectSchema } from 'yup';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { LIBRARY_VIEWS } from '@/domain/settings';
 import { startTimer } from '@/domain/readingTimer';
+import { LIBRARY_VIEWS } from '@/domain/settings';
 import { createStores } from '@/stores/stores';
 import { buildBook, buildShelf } from '@tests/builders';
 import { pressControl, renderApp, restartApp } from '@tests/renderApp';

@@ -12,21 +12,22 @@ import { Text } from '@/components/Text';
 import type { LibraryBook } from '@/domain/library';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useIsLargeText } from '@/themes/useFontScale';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
 import { useBookLabel } from '../hooks/useBookLabel';
 import { getVisibleProgress, type VisibleProgress } from '../visibleProgress';
 
-import { AuthorLine } from './books/AuthorLine';
+import { BookCaption } from './books/BookCaption';
 import { TimerButton } from './TimerButton';
 
-const COVER_WIDTH = 82;
+const COVER_WIDTH = { regular: 82, narrow: 62 };
 
 function ProgressSummary({ page, total, percent }: VisibleProgress): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useLocalization();
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
         <Text variant="footnote" color="textSecondary" className="shrink">
           {t('common.pageOfTotal', { page, total })}
         </Text>
@@ -44,6 +45,7 @@ export function CurrentBookCard({ book }: { book: LibraryBook }): ReactNode {
   const { formatList } = useLocalization();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const bookLabel = useBookLabel(book);
   const progress = getVisibleProgress(book);
 
@@ -54,24 +56,21 @@ export function CurrentBookCard({ book }: { book: LibraryBook }): ReactNode {
         onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
         className={clsx('gap-3.5 p-3.5', !isLargeText && 'flex-row')}
       >
-        <BookCover book={book} width={COVER_WIDTH} />
+        <BookCover book={book} width={isNarrowWindow ? COVER_WIDTH.narrow : COVER_WIDTH.regular} />
         <View className={clsx('justify-between gap-2', !isLargeText && 'flex-1')}>
           <View>
-            <Text variant="overline" color="accent">
+            <Text variant="overline" color="accent" className="mb-0.5">
               {t('common.nowReading')}
             </Text>
-            <Text variant="heading" numberOfLines={isLargeText ? 4 : 2} className="mt-0.5">
-              {book.title}
-            </Text>
-            <AuthorLine authors={book.authors} variant="caption" />
+            <BookCaption book={book} size="large" />
           </View>
           {/* The end margin reserves the space of the timer button. */}
-          <View className="me-[60px] min-h-12 justify-center">
+          <View className={clsx(!isLargeText && 'me-[58px] min-h-12 justify-center')}>
             {progress && <ProgressSummary {...progress} />}
           </View>
         </View>
       </Pressable>
-      <View className="absolute bottom-3.5 end-3.5">
+      <View className={clsx('absolute end-3.5', isLargeText ? 'top-3.5' : 'bottom-3.5')}>
         <TimerButton bookId={book.id} />
       </View>
     </View>

@@ -1,6 +1,6 @@
-import LibraryBigIcon from '@hugeicons/core-free-icons/LibraryBigIcon';
 import GridViewIcon from '@hugeicons/core-free-icons/GridViewIcon';
 import LeftToRightListBulletIcon from '@hugeicons/core-free-icons/LeftToRightListBulletIcon';
+import LibraryBigIcon from '@hugeicons/core-free-icons/LibraryBigIcon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

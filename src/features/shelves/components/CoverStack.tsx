@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BookCover } from '@/components/books/BookCover';
 import type { CoverFields } from '@/domain/book';
 import { SHELF_COVER_COUNT } from '@/domain/shelf';
 import { COVER_HEIGHT_RATIO } from '@/themes/placeholderCover';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
-const MIN_REGULAR_WINDOW_WIDTH = 375;
 const REGULAR_LAYOUT = { stackWidth: 92, frontWidth: 52, offsetStep: 26 };
-const COMPACT_LAYOUT = { stackWidth: 58, frontWidth: 42, offsetStep: 14 };
+const NARROW_LAYOUT = { stackWidth: 58, frontWidth: 42, offsetStep: 14 };
 /** Each cover is this much narrower than the one in front of it. */
 const WIDTH_STEP = 6;
 
@@ -24,8 +24,8 @@ function CoverSlot({ cover, width }: { cover: CoverFields | undefined; width: nu
 
 /** Overlapping covers with the first in front. Blank covers fill the remaining slots. */
 export function CoverStack({ covers }: { covers: CoverFields[] }): ReactNode {
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
-  const { stackWidth, frontWidth, offsetStep } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const isNarrowWindow = useIsNarrowWindow();
+  const { stackWidth, frontWidth, offsetStep } = isNarrowWindow ? NARROW_LAYOUT : REGULAR_LAYOUT;
 
   return (
     <View aria-hidden style={{ width: stackWidth, height: frontWidth * COVER_HEIGHT_RATIO }}>

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { BookCover } from '@/components/books/BookCover';
 import { StatusChip } from '@/components/books/StatusChip';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
 
 import { getVisibleProgress } from '../../visibleProgress';
 
-import { AuthorLine } from './AuthorLine';
+import { BookCaption } from './BookCaption';
 import { BookPressable, type BookItemProps } from './BookPressable';
 import { SelectionMark } from './SelectionMark';
 
@@ -35,10 +34,7 @@ export const GridBook = memo(function GridBook({
         <SelectionMark isSelected={isSelected} className="absolute end-1.5 top-1.5" />
       </View>
       <View className="grow pb-1.5 pt-4">
-        <Text variant="caption" font="strong" numberOfLines={2}>
-          {book.title}
-        </Text>
-        <AuthorLine authors={book.authors} variant="footnote" />
+        <BookCaption book={book} size="small" />
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <StatusChip status={book.status} />

@@ -13,7 +13,7 @@ import { useIsLargeText } from '@/themes/useFontScale';
 
 import { getVisibleProgress } from '../../visibleProgress';
 
-import { AuthorLine } from './AuthorLine';
+import { BookCaption } from './BookCaption';
 import { BookPressable, type BookItemProps } from './BookPressable';
 import { SelectionMark } from './SelectionMark';
 
@@ -47,10 +47,7 @@ export const ListBook = memo(function ListBook(props: BookItemProps): ReactNode 
     >
       <BookCover book={book} width={COVER_WIDTHS.row} />
       <View className={clsx(!isLargeText && 'flex-1')}>
-        <Text variant="subheading" numberOfLines={isLargeText ? 4 : 2}>
-          {book.title}
-        </Text>
-        <AuthorLine authors={book.authors} variant="caption" />
+        <BookCaption book={book} size="medium" />
         <View className="mt-2.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
           <StatusChip status={book.status} />
           <ProgressOrRating book={book} />
