@@ -56,7 +56,7 @@ async function visitFinishedBook(context: TourContext) {
 }
 
 export default async function visitBookDetail(context: TourContext) {
-  const { openApp, captureState } = context;
+  const { t, openApp, pressControl, captureState } = context;
   await visitReadingBook(context);
   await visitFinishedBook(context);
 
@@ -64,6 +64,11 @@ export default async function visitBookDetail(context: TourContext) {
   await captureState('unread');
   await openSection(context, 'notes');
   await captureState('no-notes');
+
+  await openApp('/book/the-yellow-wallpaper');
+  await pressControl(t('status.reading'), 'radio');
+  await pressControl(t('bookDetail.reread.continue'));
+  await captureState('no-page-count');
 
   await openApp('/book/deleted');
   await captureState('not-found');

@@ -1,5 +1,5 @@
 import CryingIcon from '@hugeicons/core-free-icons/CryingIcon';
-import GrinningIcon from '@hugeicons/core-free-icons/GrinningIcon';
+import GrimacingIcon from '@hugeicons/core-free-icons/GrimacingIcon';
 import Relieved01Icon from '@hugeicons/core-free-icons/Relieved01Icon';
 import SleepingIcon from '@hugeicons/core-free-icons/SleepingIcon';
 import SmileIcon from '@hugeicons/core-free-icons/SmileIcon';
@@ -13,5 +13,5 @@ export const MOOD_ICONS: Record<Mood, IconData> = {
   happy: SmileIcon,
   moved: CryingIcon,
   bored: SleepingIcon,
-  tense: GrinningIcon,
+  tense: GrimacingIcon,
 };

@@ -25,7 +25,11 @@ export function useConfirmedDelete({
   const { t } = useTranslation();
   const dialog = useDialog();
   const toast = useToast();
-  const deleteMutation = useDatabaseMutation(deleteRecord);
+  const deleteMutation = useDatabaseMutation(async (context) => {
+    await deleteRecord(context);
+    // Shown here, because the refresh after the write can unmount the caller.
+    toast.showSuccess(successMessage);
+  });
 
   return async function confirmDelete() {
     const isConfirmed = await dialog.askConfirmation({
@@ -34,12 +38,6 @@ export function useConfirmedDelete({
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteMutation.mutate(undefined, {
-      onSuccess() {
-        toast.showSuccess(successMessage);
-        onDeleted();
-      },
-    });
+    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: () => onDeleted() });
   };
 }

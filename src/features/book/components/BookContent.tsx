@@ -15,21 +15,25 @@ import { SectionItemCard } from './SectionItemCard';
 /** Keeps the section tabs, or the end of the previous item, visible above the focused content. */
 const FOCUS_TOP_MARGIN = 64;
 
-function scrollToFocus(list: FlashListRef<SectionItem>, itemIndex: number): void {
+async function scrollToFocus(list: FlashListRef<SectionItem>, itemIndex: number): Promise<void> {
   if (itemIndex === -1) {
     list.scrollToOffset({ offset: list.getFirstItemOffset() - FOCUS_TOP_MARGIN });
-  } else {
-    void list.scrollToIndex({ index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN });
+    return;
   }
+  const target = { index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN };
+  // The first call uses estimated item heights. The second uses the heights measured after it.
+  await list.scrollToIndex(target);
+  await list.scrollToIndex(target);
 }
 
 interface BookContentProps {
   detail: BookDetail;
   focus: BookDetailFocus | undefined;
+  onScroll(offset: number): void;
 }
 
 /** One virtualised list: the overview, then the items of the selected section. */
-export function BookContent({ detail, focus }: BookContentProps): ReactNode {
+export function BookContent({ detail, focus, onScroll }: BookContentProps): ReactNode {
   const [section, setSection] = useState<BookSection>(focus?.section ?? 'quotes');
   const [isListLoaded, setIsListLoaded] = useState(false);
   const listRef = useRef<FlashListRef<SectionItem>>(null);
@@ -41,7 +45,7 @@ export function BookContent({ detail, focus }: BookContentProps): ReactNode {
   useEffect(() => {
     if (!canScroll || !isFocusPendingRef.current || listRef.current === null) return;
     isFocusPendingRef.current = false;
-    scrollToFocus(listRef.current, focusIndex);
+    void scrollToFocus(listRef.current, focusIndex);
   }, [canScroll, focusIndex]);
 
   return (
@@ -65,6 +69,7 @@ export function BookContent({ detail, focus }: BookContentProps): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 20, paddingTop: 2, paddingBottom: 16 }}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       onContentSizeChange={() => setIsListLoaded(true)}
     />
   );

@@ -37,7 +37,7 @@ export function BookOverview({ detail, section, onChangeSection }: BookOverviewP
         label={t('bookDetail.status')}
         options={BOOK_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
         value={book.status}
-        onChange={changeStatus}
+        onChange={(status) => void changeStatus(status)}
       />
       {book.status === 'finished' ? (
         <FinishedCard book={book} onReread={() => void changeStatus('reading')} />

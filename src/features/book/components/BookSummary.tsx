@@ -11,7 +11,6 @@ import { updateBook } from '@/database/bookRepository';
 import type { Book } from '@/domain/book';
 import type { Shelf } from '@/domain/shelf';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { useCoverDownload } from '@/queries/useCoverDownload';
 import { useDatabaseMutation } from '@/queries/useDatabaseMutation';
 import { useIsLargeText } from '@/themes/useFontScale';
 
@@ -24,7 +23,6 @@ export function BookSummary({ book, shelves }: { book: Book; shelves: Shelf[] })
   const { t } = useTranslation();
   const { formatDetails, formatGenre, formatList } = useLocalization();
   const isLargeText = useIsLargeText();
-  useCoverDownload(book);
   const ratingMutation = useDatabaseMutation((context, rating: number | null) =>
     updateBook(context, book.id, (storedBook) => ({ ...storedBook, rating })),
   );

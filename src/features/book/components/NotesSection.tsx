@@ -32,7 +32,7 @@ function NotesSheet({ book, onClose }: { book: Book; onClose(): void }): ReactNo
       <FormTextField
         control={form.control}
         name="notes"
-        label={t('bookDetail.sections.notes')}
+        label={t('bookDetail.notesField')}
         placeholder={t('bookDetail.emptyMessage.notes')}
         multiline
         autoFocus

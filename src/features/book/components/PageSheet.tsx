@@ -44,6 +44,7 @@ export function PageSheet({ book, onClose }: { book: Book; onClose(): void }): R
       <FormTextField
         control={form.control}
         name="page"
+        dependentNames={['pageCount']}
         label={t('bookDetail.currentPage')}
         inputMode="numeric"
         autoFocus={book.pageCount !== null}

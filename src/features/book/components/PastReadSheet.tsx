@@ -21,7 +21,7 @@ function createReadDatesSchema(t: TFunction): ObjectSchema<ReadDates> {
     finishedAt: string()
       .defined()
       .nullable()
-      .test('order', t('bookDetail.pastReads.finishBeforeStart'), (finishedAt, { parent }) => {
+      .test('order', t('editBook.errors.dateOrder'), (finishedAt, { parent }) => {
         const { startedAt } = parent as ReadDates;
         return startedAt === null || finishedAt === null || startedAt <= finishedAt;
       }),
@@ -64,6 +64,7 @@ export function PastReadSheet({ pastRead, onClose }: PastReadSheetProps): ReactN
           key={name}
           control={form.control}
           name={name}
+          rules={{ deps: ['finishedAt'] }}
           render={({ field, fieldState }) => (
             <DateField
               label={label}

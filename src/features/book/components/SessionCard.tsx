@@ -39,7 +39,8 @@ export function SessionCard({ entry, isHighlighted, onPress }: SessionCardProps)
     endPage > startPage ? t('sessions.pageRange', { startPage, endPage }) : null,
     durationMin > 0 ? formatDuration(durationMin) : null,
   ]);
-  const coordinates = lat === null || lng === null ? null : t('diary.coordinates', { lat, lng });
+  const coordinates =
+    lat === null || lng === null ? null : t('diary.coordinates', { latitude: lat, longitude: lng });
   const location = entry.placeName ?? coordinates;
   const tags = [
     mood === null ? null : { icon: MOOD_ICONS[mood], label: t(`mood.${mood}`) },

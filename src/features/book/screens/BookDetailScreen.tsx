@@ -1,37 +1,29 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/components/layout/screenProps';
-import { StackHeader } from '@/components/layout/StackHeader';
 import { RecordFallbackScreen } from '@/components/states/RecordFallbackScreen';
 import { findBookDetail } from '@/database/bookDetailReads';
+import { useBookDeletion } from '@/queries/useBookDeletion';
 import { useDatabaseQuery } from '@/queries/useDatabaseQuery';
 
-import { BookContent } from '../components/BookContent';
-import { BookFooterActions } from '../components/BookFooterActions';
-import { BookHeaderActions } from '../components/BookHeaderActions';
-import { CoverGradient } from '../components/CoverGradient';
-import { useBookDeletion } from '../hooks/useBookDeletion';
+import { BookView } from '../components/BookView';
 
-export function BookDetailScreen({ route }: ScreenProps<'BookDetail'>): ReactNode {
+export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'>): ReactNode {
   const { bookId, focus } = route.params;
   const detailQuery = useDatabaseQuery(['bookDetail', bookId], (database) =>
     findBookDetail(database, bookId),
   );
-  const { isDeleting, confirmDelete } = useBookDeletion();
+  const { isDeleting, confirmDelete } = useBookDeletion(() => navigation.goBack());
   const detail = detailQuery.data;
 
   if (!detail) return isDeleting ? null : <RecordFallbackScreen exit="back" query={detailQuery} />;
+  // The key resets the view when a deep link replaces the parameters of the open screen.
   return (
-    // A deep link can replace the parameters of the open screen.
-    <Screen key={bookId}>
-      <CoverGradient book={detail.book} />
-      <StackHeader
-        exit="back"
-        actions={<BookHeaderActions detail={detail} onDelete={() => confirmDelete(detail.book)} />}
-      />
-      <BookContent detail={detail} focus={focus} />
-      <BookFooterActions bookId={bookId} />
-    </Screen>
+    <BookView
+      key={bookId}
+      detail={detail}
+      focus={focus}
+      onDelete={() => confirmDelete(detail.book)}
+    />
   );
 }

@@ -64,6 +64,7 @@ export function DiarySection({ control }: DiarySectionProps): ReactNode {
           placeholder={t('diary.textPlaceholder')}
           isLabelHidden
           multiline
+          style={{ minHeight: 72 }}
           endAccessory={<CharacterCounter control={control} />}
         />
       </View>

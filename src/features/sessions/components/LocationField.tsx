@@ -17,7 +17,7 @@ import type { Coordinates } from '../sessionForm';
 
 function CoordinatesRow({ lat, lng, onRemove }: Coordinates & { onRemove(): void }): ReactNode {
   const { t } = useTranslation();
-  const description = t('diary.coordinates', { lat, lng });
+  const description = t('diary.coordinates', { latitude: lat, longitude: lng });
   useAnnouncement(description);
 
   return (

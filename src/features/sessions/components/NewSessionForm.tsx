@@ -25,16 +25,18 @@ import { TimerPanel } from './TimerPanel';
 
 const MODES = ['timer', 'manual'] as const;
 
+type Mode = (typeof MODES)[number];
+
 export function NewSessionForm({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();
   const { discardTimer } = useTimerActions();
-  const [mode, setMode] = useState<(typeof MODES)[number]>('timer');
+  const [mode, setMode] = useState<Mode>('timer');
   const activeTimer = useActiveTimer();
   const bookTimer = activeTimer?.bookId === book.id ? activeTimer : null;
   const otherTimer = bookTimer === null ? activeTimer : null;
   const isManual = mode === 'manual';
   const { control, isSaving, isTimerStopped, isTimerTooLong, stopTimer, saveSession } =
-    useNewSessionForm(book, { timer: isManual ? null : bookTimer, isManual });
+    useNewSessionForm(book, { bookTimer, isManual });
 
   return (
     <StackScreen
@@ -53,7 +55,7 @@ export function NewSessionForm({ book }: { book: Book }): ReactNode {
       }
       footer={<Button label={t('sessions.save')} isBusy={isSaving} onPress={saveSession} />}
     >
-      <SegmentedControl
+      <SegmentedControl<Mode>
         label={t('sessions.modeLabel')}
         options={MODES.map((value) => ({ value, label: t(`sessions.modes.${value}`) }))}
         value={mode}
@@ -71,7 +73,7 @@ export function NewSessionForm({ book }: { book: Book }): ReactNode {
           />
         )}
       </View>
-      {isManual && bookTimer && (
+      {isManual && bookTimer && !isTimerStopped && (
         <Notice icon={Timer01Icon} message={t('sessions.timer.keptSeparately')} />
       )}
       {isTimerTooLong && <Notice icon={Timer01Icon} message={t('sessions.timer.tooLong')} />}

@@ -31,6 +31,7 @@ export function PageFields({ source, control }: PageFieldsProps): ReactNode {
         <FormTextField
           control={control}
           name="startPage"
+          dependentNames={['endPage']}
           label={t('sessions.startPage')}
           inputMode="numeric"
           selectTextOnFocus
@@ -38,6 +39,7 @@ export function PageFields({ source, control }: PageFieldsProps): ReactNode {
         <FormTextField
           control={control}
           name="endPage"
+          dependentNames={['pageCount']}
           label={t('sessions.endPage')}
           inputMode="numeric"
           selectTextOnFocus

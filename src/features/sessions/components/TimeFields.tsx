@@ -18,6 +18,7 @@ export function TimeFields({ control }: { control: Control<SessionFormValues> })
       <FormTextField
         control={control}
         name="minutes"
+        dependentNames={['endPage']}
         label={t('sessions.minutes')}
         inputMode="numeric"
         selectTextOnFocus

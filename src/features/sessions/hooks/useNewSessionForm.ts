@@ -14,8 +14,8 @@ import { useSessionForm } from './useSessionForm';
 import { useTimerActions } from './useTimerActions';
 
 interface NewSessionOptions {
-  /** The timer that measures this session. It is cleared when the session has been stored. */
-  timer: ReadingTimer | null;
+  /** The active timer, if it belongs to this book. */
+  bookTimer: ReadingTimer | null;
   isManual: boolean;
 }
 
@@ -31,14 +31,16 @@ interface NewSessionForm {
 
 export function useNewSessionForm(
   book: Book,
-  { timer, isManual }: NewSessionOptions,
+  { bookTimer, isManual }: NewSessionOptions,
 ): NewSessionForm {
   const { formatDigits } = useLocalization();
   const { clock } = useServices();
   const { pauseTimer, clearTimer } = useTimerActions();
   // Resuming or discarding replaces the stored timer, which ends the stopped state.
   const [stoppedTimer, setStoppedTimer] = useState<ReadingTimer | null>(null);
-  const isTimerStopped = timer !== null && timer === stoppedTimer;
+  const isTimerStopped = bookTimer !== null && bookTimer === stoppedTimer;
+  // The timer that this session consumes. Manual mode uses it only if Stop has filled the form.
+  const timer = isManual && !isTimerStopped ? null : bookTimer;
 
   const { form, isSaving, submitForm } = useSessionForm(
     { book, entry: null },

@@ -1,0 +1,141 @@
+import type { SessionDraft } from '@/domain/session';
+import { buildDiaryEntry, buildSession } from '@tests/builders';
+import { expectAtomicWrite } from '@tests/faultInjection';
+import { BOOK_ID, createBookContext, readBook } from '@tests/bookContext';
+
+import { countRows } from './rowCounts';
+import { createSession, deleteSession, updateSession } from './sessionRepository';
+
+const DIARY = { mood: null, placeName: null, lat: null, lng: null, text: 'rain' };
+
+function buildDraft(endPage: number, overrides: Partial<SessionDraft> = {}): SessionDraft {
+  return {
+    fields: {
+      startedAt: '2026-06-14T12:00:00.000Z',
+      localDate: '2026-06-14',
+      durationMin: 30,
+      startPage: 50,
+      endPage,
+    },
+    diary: null,
+    correctedPageCount: null,
+    ...overrides,
+  };
+}
+
+function buildTargetSession(endPage: number, localDate = '2026-06-14') {
+  return buildSession({ id: 'target', bookId: BOOK_ID, startPage: 50, endPage, localDate });
+}
+
+function createDiaryContext() {
+  return createBookContext(
+    { currentPage: 80 },
+    {
+      sessions: [buildTargetSession(80)],
+      diaryEntries: [buildDiaryEntry({ sessionId: 'target', text: 'sun' })],
+    },
+  );
+}
+
+describe('createSession', () => {
+  it('starts a Want to read book on the date of the session', async () => {
+    const context = await createBookContext({ status: 'want' });
+
+    const book = await createSession(context, BOOK_ID, buildDraft(80));
+
+    expect(book).toMatchObject({ status: 'reading', startedAt: '2026-06-14' });
+  });
+
+  it('keeps currentPage when endPage is lower', async () => {
+    const context = await createBookContext({ currentPage: 120 });
+
+    const book = await createSession(context, BOOK_ID, buildDraft(80));
+
+    expect(book.currentPage).toBe(120);
+  });
+
+  it('rejects an endPage beyond pageCount', async () => {
+    const context = await createBookContext({ pageCount: 300 });
+
+    await expect(createSession(context, BOOK_ID, buildDraft(301))).rejects.toThrow(
+      'endPage 301 exceeds pageCount 300',
+    );
+  });
+
+  it('is atomic with a diary entry and a corrected pageCount', async () => {
+    const context = await createBookContext();
+    const draft = buildDraft(320, { diary: DIARY, correctedPageCount: 350 });
+
+    await expectAtomicWrite(context, () => createSession(context, BOOK_ID, draft));
+  });
+});
+
+describe('updateSession', () => {
+  it('lowers currentPage only to the endPage of another session', async () => {
+    const sessions = [buildTargetSession(210), buildSession({ bookId: BOOK_ID, endPage: 150 })];
+    const context = await createBookContext({ currentPage: 210 }, { sessions });
+
+    const book = await updateSession(context, 'target', buildDraft(120));
+
+    expect(book.currentPage).toBe(150);
+  });
+
+  it.each([
+    ['from an earlier read', { endPage: 150, localDate: '2024-01-01' }],
+    ['without pages', { startPage: 210, endPage: 210 }],
+  ])('lowers currentPage below a session %s', async (_, otherFields) => {
+    const sessions = [buildTargetSession(210), buildSession({ bookId: BOOK_ID, ...otherFields })];
+    const context = await createBookContext(
+      { currentPage: 210, startedAt: '2026-06-01' },
+      { sessions },
+    );
+
+    const book = await updateSession(context, 'target', buildDraft(120));
+
+    expect(book.currentPage).toBe(120);
+  });
+
+  it('re-indexes the diary text', async () => {
+    const context = await createDiaryContext();
+
+    await updateSession(context, 'target', buildDraft(80, { diary: DIARY }));
+
+    expect(await context.database.selectFrom('diarySearch').select('text').execute()).toEqual([
+      { text: 'rain' },
+    ]);
+  });
+
+  it('deletes an emptied diary entry', async () => {
+    const context = await createDiaryContext();
+
+    await updateSession(context, 'target', buildDraft(80, { diary: null }));
+
+    expect(await countRows(context.database, 'diaryEntries')).toBe(0);
+  });
+
+  it('is atomic', async () => {
+    const context = await createDiaryContext();
+    const draft = buildDraft(320, { diary: DIARY, correctedPageCount: 350 });
+
+    await expectAtomicWrite(context, () => updateSession(context, 'target', draft));
+  });
+});
+
+describe('deleteSession', () => {
+  it('returns currentPage to the startPage of the session that set it', async () => {
+    const context = await createBookContext(
+      { currentPage: 80 },
+      { sessions: [buildTargetSession(80)] },
+    );
+
+    await deleteSession(context, 'target');
+
+    expect(await readBook(context)).toMatchObject({ currentPage: 50 });
+  });
+
+  it('is atomic', async () => {
+    const context = await createDiaryContext();
+
+    await expectAtomicWrite(context, () => deleteSession(context, 'target'));
+  });
+});
