@@ -1,5 +1,16 @@
-import type { WidgetService } from '@/services/widgets';
+import type { WidgetService, WidgetSnapshot } from '@/services/widgets';
 
-export function createFakeWidgets(): WidgetService {
-  return { writeSnapshot: async () => {} };
+interface FakeWidgets extends WidgetService {
+  /** Every snapshot written, oldest first. */
+  snapshots: WidgetSnapshot[];
+}
+
+export function createFakeWidgets(): FakeWidgets {
+  const snapshots: WidgetSnapshot[] = [];
+  return {
+    snapshots,
+    async writeSnapshot(snapshot) {
+      snapshots.push(snapshot);
+    },
+  };
 }

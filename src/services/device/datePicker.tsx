@@ -1,28 +1,58 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { parseLocalDate, toLocalDate } from '@/domain/localDate';
 
 import type { DatePickerProps, DatePickerService } from '../pickers';
 
-const presentation = Platform.OS === 'ios' ? 'inline' : 'dialog';
+interface DateOptions {
+  mode: 'date';
+  value: Date;
+  maximumDate: Date;
+  onValueChange(event: unknown, date: Date): void;
+}
 
-function DatePicker(props: DatePickerProps): ReactNode {
+function getDateOptions({ value, maximumDate, onChange }: DatePickerProps): DateOptions {
+  return {
+    mode: 'date',
+    value: parseLocalDate(value),
+    maximumDate: endOfDay(parseLocalDate(maximumDate)),
+    onValueChange: (_event, date) => onChange(toLocalDate(date)),
+  };
+}
+
+function InlineDatePicker(props: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
-      mode="date"
-      display={presentation === 'inline' ? 'inline' : 'default'}
-      value={parseLocalDate(props.value)}
-      maximumDate={endOfDay(parseLocalDate(props.maximumDate))}
+      {...getDateOptions(props)}
+      display="inline"
       locale={`${props.language}@calendar=gregorian`}
       accentColor={props.accentColor}
       themeVariant={props.isDark ? 'dark' : 'light'}
-      onValueChange={(_event, date) => props.onChange(toLocalDate(date))}
-      onDismiss={props.onDismiss}
     />
   );
 }
 
-export const deviceDatePicker: DatePickerService = { presentation, DatePicker };
+/**
+ * Opens the dialog once, on mount. The library's Android component reopens it whenever a callback
+ * changes identity, which discards the date that the reader has selected.
+ */
+export function DialogDatePicker(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...getDateOptions(props), onDismiss: props.onDismiss }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+export const deviceDatePicker: DatePickerService =
+  Platform.OS === 'ios'
+    ? { presentation: 'inline', DatePicker: InlineDatePicker }
+    : { presentation: 'dialog', DatePicker: DialogDatePicker };

@@ -2,16 +2,18 @@ import { Directory, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createMMKV } from 'react-native-mmkv';
 
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
 import type { KeyValueStorage, SqlService } from '../storage';
 
 function toFileSystemPath(directory: Directory): string {
   return decodeURIComponent(new URL(directory.uri).pathname);
 }
 
-/** Creates the directory that holds the database, the settings and the covers. */
+/** Creates the directory that holds the database, the settings and the covers, outside backups. */
 export function createDataDirectory(directoryName: string): Directory {
   const directory = new Directory(Paths.document, directoryName);
   directory.create({ idempotent: true });
+  excludeFromBackup(directory.uri);
   return directory;
 }
 
