@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
+import { subscribeToForeground } from '@/services/appForeground';
 import { useServices } from '@/services/ServicesContext';
 import type { Unsubscribe } from '@/services/system';
 
@@ -9,10 +9,10 @@ const POLL_INTERVAL_MS = 60_000;
 
 function subscribeToClock(listener: () => void): Unsubscribe {
   const intervalId = setInterval(listener, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribeFromForeground = subscribeToForeground(listener);
   return () => {
     clearInterval(intervalId);
-    subscription.remove();
+    unsubscribeFromForeground();
   };
 }
 

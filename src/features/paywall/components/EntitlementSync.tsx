@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { refreshEntitlement } from '@/queries/entitlementRefresh';
+import { subscribeToForeground } from '@/services/appForeground';
 import { useServices } from '@/services/ServicesContext';
 import { useStores } from '@/stores/stores';
 
@@ -19,12 +19,10 @@ export function EntitlementSync(): null {
 
     refreshCache();
     const unsubscribeFromStore = services.billing.subscribeToUpdates(refreshCache);
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refreshCache();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(refreshCache);
     return () => {
       unsubscribeFromStore();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   }, [services, entitlement]);
 

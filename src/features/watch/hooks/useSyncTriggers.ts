@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/services/appForeground';
 import { useServices } from '@/services/ServicesContext';
 
 /** Calls `synchronize` on mount, on foreground and on each change of the watch link. */
@@ -10,13 +10,11 @@ export function useSyncTriggers(synchronize: () => void): void {
 
   useEffect(() => {
     const unsubscribeFromWatch = watch.subscribeToChanges(() => runSync());
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') runSync();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(() => runSync());
     runSync();
     return () => {
       unsubscribeFromWatch();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   }, [watch]);
 }
