@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { TourContext } from './tour';
 
-function scrollToText(page: Page, text: string) {
+function scrollToText(page: Page, text: string, block: ScrollLogicalPosition = 'start') {
   return page
     .getByText(text, { exact: true })
     .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    .evaluate((element, options) => element.scrollIntoView(options), { block });
 }
 
 export default async function visitStats({
@@ -17,7 +17,7 @@ export default async function visitStats({
   captureState,
 }: TourContext) {
   async function captureCards(stateName: string) {
-    await page.getByRole('img', { name: t('goal.title') }).scrollIntoViewIfNeeded();
+    await scrollToText(page, t('goal.title'), 'end');
     await captureState(stateName);
     await scrollToText(page, t('stats.topGenres'));
     await captureState(`${stateName}-genres`);

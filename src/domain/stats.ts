@@ -11,7 +11,6 @@ import type { Mood } from './session';
 export const MONTHS_PER_YEAR = 12;
 export const DAYS_PER_WEEK = 7;
 export const TOP_GENRE_COUNT = 5;
-const LONG_DURATION_MINUTES = 10 * 60;
 
 /** Aggregates over the finished reads of a year. A book that is read twice counts twice. */
 export interface FinishedTotals {
@@ -104,9 +103,4 @@ export function findPeakMonthIndex(monthlyCounts: number[]): number | null {
   const maxCount = Math.max(...monthlyCounts);
   const monthIndex = monthlyCounts.indexOf(maxCount);
   return monthIndex === monthlyCounts.lastIndexOf(maxCount) ? monthIndex : null;
-}
-
-/** Rounds `minutes` to whole hours from ten hours up, where the remainder adds only length. */
-export function roundLongDuration(minutes: number): number {
-  return minutes < LONG_DURATION_MINUTES ? minutes : Math.round(minutes / 60) * 60;
 }

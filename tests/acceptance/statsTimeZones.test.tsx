@@ -43,7 +43,7 @@ describe.each([
     clock.setNow(new Date(`2027-01-01T00:00${offset}`));
     await emitAppState('active');
 
-    expect(await screen.findByLabelText('Yearly goal, 0 books')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Finished, 0 books')).toBeOnTheScreen();
   });
 });
 

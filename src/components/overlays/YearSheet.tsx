@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorState } from '@/components/states/ErrorState';
 import { listActiveYears } from '@/database/stats/yearStats';
 import { getLocalYear } from '@/domain/localDate';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -8,6 +9,7 @@ import { useDatabaseQuery } from '@/queries/useDatabaseQuery';
 import { useToday } from '@/stores/useClockValue';
 
 import { OptionSheet } from './OptionSheet';
+import { Sheet } from './Sheet';
 
 interface YearSheetProps {
   year: number;
@@ -20,10 +22,18 @@ export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactNod
   const { t } = useTranslation();
   const { formatDigits } = useLocalization();
   const currentYear = getLocalYear(useToday());
-  const { data: activeYears = [], isPending } = useDatabaseQuery(['activeYears'], listActiveYears);
-  if (isPending) return null;
+  const yearsQuery = useDatabaseQuery(['activeYears'], listActiveYears);
 
-  const years = [...new Set([year, currentYear, ...activeYears])].sort(
+  if (yearsQuery.isPending) return null;
+  if (yearsQuery.isError) {
+    return (
+      <Sheet title={t('stats.year')} onClose={onClose}>
+        <ErrorState onRetry={yearsQuery.refetch} />
+      </Sheet>
+    );
+  }
+
+  const years = [...new Set([year, currentYear, ...yearsQuery.data])].sort(
     (left, right) => right - left,
   );
   return (

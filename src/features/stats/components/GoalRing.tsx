@@ -24,16 +24,16 @@ export function GoalRing({ finishedCount, targetBooks }: GoalProgress): ReactNod
   const { formatList, formatNumber, isRightToLeft } = useLocalization();
   const size = RING_SIZE * Math.min(useFontScale(), MAX_RING_SCALE);
   const fraction = getGoalFraction({ finishedCount, targetBooks });
-  const summary =
+  const nameParts =
     targetBooks === null
-      ? t('common.bookCount', { count: finishedCount })
-      : t('goal.progress', { finished: finishedCount, target: targetBooks });
+      ? [t('status.finished'), t('common.bookCount', { count: finishedCount })]
+      : [t('goal.title'), t('goal.progress', { finished: finishedCount, target: targetBooks })];
 
   return (
     <View
       accessible
       role="img"
-      aria-label={formatList([t('goal.title'), summary])}
+      aria-label={formatList(nameParts)}
       className="items-center justify-center self-center"
       style={{ width: size, height: size }}
     >

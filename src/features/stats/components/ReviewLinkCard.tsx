@@ -44,14 +44,15 @@ export function ReviewLinkCard({ year, books }: ReviewPreview): ReactNode {
         </View>
       )}
       <View className={clsx('gap-0.5 py-1', isLargeText ? 'self-stretch' : 'flex-1')}>
-        <Text variant="overline" color="accent">
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="overline" color="accent" className="shrink">
+            {title}
+          </Text>
+          {isLocked && <ProBadge />}
+        </View>
         <Text variant="subheading">{invitation}</Text>
       </View>
-      {isLocked ? (
-        <ProBadge />
-      ) : (
+      {!isLocked && !isLargeText && (
         <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" isDirectional />
       )}
     </Pressable>

@@ -5,7 +5,6 @@ import { AdaptiveRow } from '@/components/layout/AdaptiveRow';
 import { MOOD_ICONS } from '@/components/moodIcons';
 import type { YearStats } from '@/database/stats/yearStats';
 import { getLocalYear, type LocalDate } from '@/domain/localDate';
-import { roundLongDuration } from '@/domain/stats';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import { CalendarCard } from './CalendarCard';
@@ -17,6 +16,11 @@ export function SessionCards({ stats, today }: { stats: YearStats; today: LocalD
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useLocalization();
   const { year, currentStreak, longestStreak, totalMinutes, readingDays, moodCounts } = stats;
+  // Hours with one decimal fit a half-width tile. Hours and minutes do not.
+  const timeRead =
+    totalMinutes < 60
+      ? formatDuration(totalMinutes)
+      : t('duration.hours', { hours: totalMinutes / 60, maximumFractionDigits: 1 });
 
   return (
     <>
@@ -33,10 +37,7 @@ export function SessionCards({ stats, today }: { stats: YearStats; today: LocalD
       </AdaptiveRow>
       <CalendarCard key={year} year={year} today={today} readingDays={readingDays} />
       <AdaptiveRow>
-        <StatTile
-          label={t('stats.timeRead')}
-          value={formatDuration(roundLongDuration(totalMinutes))}
-        />
+        <StatTile label={t('stats.timeRead')} value={timeRead} />
         <StatTile label={t('stats.readingDays')} value={formatNumber(readingDays.length)} />
       </AdaptiveRow>
       <RankingCard

@@ -25,7 +25,9 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactNode {
         onPress={() => setIsOpen(true)}
         className="min-h-11 flex-row items-center gap-1 px-2.5 active:opacity-60"
       >
-        <Text font="strong">{formatDigits(year)}</Text>
+        <Text variant="subheading" font="strong">
+          {formatDigits(year)}
+        </Text>
         <Icon icon={ArrowDown01Icon} size={18} />
       </Pressable>
       {isOpen && <YearSheet year={year} onChange={onChange} onClose={() => setIsOpen(false)} />}

@@ -143,13 +143,13 @@ describe('advanced stats with Pro', () => {
     'Average length, 250',
     'Current streak, 2 days',
     'Longest streak, 2 days',
-    'Time read, 1 h 30 min',
+    'Time read, 1.7 h',
     'Reading days, 2',
     'Calm, 2',
   ])('shows "%s"', async (name) => {
     const { books, sessions } = buildSessionHistory(['2026-06-14', '2026-06-15'], {
       endPage: 20,
-      durationMin: 45,
+      durationMin: 50,
     });
     const diaryEntries = sessions.map(({ id }) => buildDiaryEntry({ sessionId: id, mood: 'calm' }));
 

@@ -20,7 +20,7 @@ export function CardHighlight({ label, book, detail, rating }: ReviewHighlight):
       className="shrink grow basis-[140px] flex-row items-center justify-center gap-2"
     >
       <ReviewCover book={book} width={COVER_WIDTHS.thumbnail} />
-      <View className="flex-1 items-start gap-0.5">
+      <View className="min-w-[88px] shrink items-start gap-0.5">
         <CardText variant="label" align="auto">
           {label}
         </CardText>
@@ -32,7 +32,7 @@ export function CardHighlight({ label, book, detail, rating }: ReviewHighlight):
             {detail}
           </CardText>
         ) : (
-          <RatingStars rating={rating} starSize={15} />
+          <RatingStars rating={rating} />
         )}
       </View>
     </View>

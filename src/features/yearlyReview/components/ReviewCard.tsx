@@ -52,9 +52,9 @@ export function ReviewCard({ review, captureRef }: ReviewCardProps): ReactNode {
             />
           )}
           {totals.length > 0 && (
-            <View className="flex-row flex-wrap justify-around gap-x-2">
+            <View className="flex-row justify-evenly gap-x-2">
               {totals.map(({ count, unit }) => (
-                <View key={unit} accessible role="group">
+                <View key={unit} accessible role="group" className="min-w-[28%] shrink">
                   <CardText variant="total">{formatNumber(count)}</CardText>
                   <CardText variant="detail">{unit}</CardText>
                 </View>
