@@ -40,9 +40,9 @@ export const ListBook = memo(function ListBook(props: BookItemProps): ReactNode 
     <BookPressable
       {...props}
       className={clsx(
-        'gap-3.5 rounded-card border p-3',
+        'gap-3.5 rounded-card border bg-card p-3',
         !isLargeText && 'flex-row items-center',
-        isSelected ? 'border-brandText bg-brandTint' : 'border-divider bg-card',
+        isSelected ? 'border-brandText' : 'border-divider',
       )}
     >
       <BookCover book={book} width={COVER_WIDTHS.row} />

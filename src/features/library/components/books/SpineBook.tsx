@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -29,7 +30,10 @@ export const SpineBook = memo(function SpineBook({
   const lineHeight = Math.floor(fontSize * LINE_HEIGHT_RATIO);
 
   return (
-    <BookPressable {...props} className="items-center">
+    <BookPressable
+      {...props}
+      className={clsx('items-center', props.isSelected === false && 'opacity-60')}
+    >
       <Spine width={width} height={height} color={getPlaceholderDesign(title).color}>
         <View style={{ width: height - BANDS_HEIGHT, transform: [{ rotate: '90deg' }] }}>
           <ArtworkText
@@ -42,7 +46,7 @@ export const SpineBook = memo(function SpineBook({
           </ArtworkText>
         </View>
       </Spine>
-      <SelectionMark isSelected={props.isSelected} className="absolute -top-2" />
+      {props.isSelected && <SelectionMark isSelected className="absolute -top-2" />}
     </BookPressable>
   );
 });
