@@ -27,7 +27,7 @@ function toExportRow({ book, shelfNames, quoteTexts }: CsvExportEntry): ExportRo
     author: escapeFormula(firstAuthor),
     additionalAuthors: escapeFormula(COMMA_LIST.joinItems(additionalAuthors)),
     isbn: formatIsbnCell(isbnParts?.isbn10),
-    isbn13: formatIsbnCell(isbnParts?.isbn13),
+    isbn13: formatIsbnCell(book.isbn),
     rating: book.rating ?? 0,
     pageCount: book.pageCount,
     dateRead: book.finishedAt ?? book.dnfAt,

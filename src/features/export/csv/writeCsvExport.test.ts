@@ -40,6 +40,12 @@ describe('writeCsvExport', () => {
     expect(rows[0]).toMatchObject({ ISBN: '="0141439513"', ISBN13: '="9780141439518"' });
   });
 
+  it('writes an ISBN whose registrant range is unknown to isbn3', async () => {
+    const { rows } = await exportLibrary({ books: [buildBook({ isbn: '9799999999990' })] });
+
+    expect(rows[0].ISBN13).toBe('="9799999999990"');
+  });
+
   it('escapes a formula in every text column', async () => {
     const book = buildBook({ title: '=A1', authors: ['+A1', '-A1'], notes: '@A1' });
     const shelf = buildShelf({ name: '=B1' });

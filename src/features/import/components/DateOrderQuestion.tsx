@@ -1,3 +1,4 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import CircleIcon from '@hugeicons/core-free-icons/CircleIcon';
 import RadioButtonIcon from '@hugeicons/core-free-icons/RadioButtonIcon';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
+import { Notice } from '@/components/states/Notice';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import { DATE_ORDERS, type DateOrder, type ParsedDate } from '../values/dates';
@@ -23,6 +25,7 @@ export function DateOrderQuestion({ date, value, onChange }: DateOrderQuestionPr
 
   return (
     <Section title={question}>
+      <Notice icon={Calendar03Icon} message={t('import.answerDateQuestion')} />
       <ListGroup role="radiogroup" aria-label={question}>
         {DATE_ORDERS.map((dateOrder) => (
           <ListRow

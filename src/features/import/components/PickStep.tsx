@@ -1,4 +1,5 @@
 import Book02Icon from '@hugeicons/core-free-icons/Book02Icon';
+import FileRemoveIcon from '@hugeicons/core-free-icons/FileRemoveIcon';
 import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon';
 import PieChartIcon from '@hugeicons/core-free-icons/PieChartIcon';
 import type { ReactNode } from 'react';
@@ -36,12 +37,17 @@ export function PickStep({ error, onPickFile }: PickStepProps): ReactNode {
       exit="close"
       footer={<Button label={buttonLabel} onPress={onPickFile} />}
     >
-      {error && <Notice message={t(`import.refusal.${error.reason}`, { replace: error })} />}
-      <EmptyState
-        illustration={error ? undefined : <ShelfIllustration />}
-        title={t('import.pickTitle')}
-        message={t('import.pickMessage')}
-      />
+      {error ? (
+        <EmptyState icon={FileRemoveIcon} title={t('import.refusalTitle')}>
+          <Notice message={t(`import.refusal.${error.reason}`, { replace: error })} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          illustration={<ShelfIllustration />}
+          title={t('import.pickTitle')}
+          message={t('import.pickMessage')}
+        />
+      )}
       <Section title={t('import.whereToGetFile')}>
         <Card className="gap-4">
           {SOURCES.map(({ id, brandName, icon }) => (

@@ -1,11 +1,8 @@
-import BookDashedIcon from '@hugeicons/core-free-icons/BookDashedIcon';
-import Bookmark02Icon from '@hugeicons/core-free-icons/Bookmark02Icon';
-import BookOpen01Icon from '@hugeicons/core-free-icons/BookOpen01Icon';
 import Bookshelf01Icon from '@hugeicons/core-free-icons/Bookshelf01Icon';
-import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_ICONS } from '@/components/books/statusIcons';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -17,10 +14,10 @@ export function PlanCounts({ plan }: { plan: ImportPlan }): ReactNode {
   const { formatNumber } = useLocalization();
   const statusCounts = countRowsByStatus(plan.newRows);
   const rows = [
-    { icon: Tick02Icon, label: t('status.finished'), count: statusCounts.finished },
-    { icon: BookOpen01Icon, label: t('status.reading'), count: statusCounts.reading },
-    { icon: Bookmark02Icon, label: t('status.want'), count: statusCounts.want },
-    { icon: BookDashedIcon, label: t('import.didNotFinish'), count: statusCounts.dnf },
+    { icon: STATUS_ICONS.finished, label: t('status.finished'), count: statusCounts.finished },
+    { icon: STATUS_ICONS.reading, label: t('status.reading'), count: statusCounts.reading },
+    { icon: STATUS_ICONS.want, label: t('status.want'), count: statusCounts.want },
+    { icon: STATUS_ICONS.dnf, label: t('import.didNotFinish'), count: statusCounts.dnf },
     { icon: Bookshelf01Icon, label: t('import.newShelves'), count: plan.newShelfCount },
   ];
 

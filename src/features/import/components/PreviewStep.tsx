@@ -1,4 +1,3 @@
-import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -69,9 +68,6 @@ export function PreviewStep({
       />
       {bookCount > 0 && (
         <>
-          {dateOrder === null && (
-            <Notice icon={Calendar03Icon} message={t('import.answerDateQuestion')} />
-          )}
           {plan.ambiguousDate && (
             <DateOrderQuestion
               date={plan.ambiguousDate}

@@ -7,6 +7,8 @@ import { memoizeByText } from '../values/memoizeByText';
 import { parseCount, parseRating } from '../values/numbers';
 
 const MAX_READ_COUNT = 999;
+/** No number or date is longer, and the limit bounds the time that their patterns take. */
+const MAX_VALUE_LENGTH = 80;
 
 export const UNREADABLE = Symbol('unreadable');
 
@@ -26,6 +28,7 @@ function createCellParser<Value extends NonNullable<unknown>>(
 ): (cell: string) => CellValue<Value> {
   return memoizeByText<CellValue<Value>>((cell) => {
     const text = toValueText(cell);
+    if (text.length > MAX_VALUE_LENGTH) return UNREADABLE;
     return text === '' ? null : (parseText(text) ?? UNREADABLE);
   });
 }

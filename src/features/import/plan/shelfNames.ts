@@ -16,14 +16,6 @@ function truncateName(name: string, suffix: string): string {
   return (prefix.trimEnd() + suffix).trim();
 }
 
-function findUnusedName(longName: string, usedKeys: Set<string>): string {
-  let name = truncateName(longName, '');
-  for (let number = 2; name === '' || usedKeys.has(getShelfNameKey(name)); number++) {
-    name = truncateName(longName, ` (${number})`);
-  }
-  return name;
-}
-
 /**
  * Maps each of `spellings`, in file order, to the name of its shelf. The first spelling of a name
  * wins. A long name is truncated, and numbered if it would otherwise merge with another shelf.
@@ -32,12 +24,20 @@ export function assignShelfNames(spellings: string[]): Map<string, string> {
   const usedKeys = new Set(spellings.filter(isWithinLimit).map(getShelfNameKey));
   const namesByKey = new Map<string, string>();
   const namesBySpelling = new Map<string, string>();
+  let nextNumber = 2;
+
+  function findUnusedName(longName: string): string {
+    let name = truncateName(longName, '');
+    while (name === '' || usedKeys.has(getShelfNameKey(name))) {
+      name = truncateName(longName, ` (${nextNumber++})`);
+    }
+    return name;
+  }
 
   for (const spelling of spellings) {
     const key = getShelfNameKey(spelling);
     const name =
-      namesByKey.get(key) ??
-      (isWithinLimit(spelling) ? spelling : findUnusedName(spelling, usedKeys));
+      namesByKey.get(key) ?? (isWithinLimit(spelling) ? spelling : findUnusedName(spelling));
     usedKeys.add(getShelfNameKey(name));
     namesByKey.set(key, name);
     namesBySpelling.set(spelling, name);

@@ -211,7 +211,7 @@ describe('over the free limit', () => {
   it('imports the first rows and lists the rest as skipped', async () => {
     await openImportPreview(await createTestContext({ books: buildBooks(28) }), THREE_BOOKS_CSV);
 
-    await pressControl('Import the first 2 books');
+    await pressControl('Import the first 2');
     await findHeading('2 books added to your library');
 
     expect(getListRow('Walden')).toHaveTextContent(/Over the free limit$/);

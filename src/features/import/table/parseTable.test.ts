@@ -73,6 +73,18 @@ describe('quotes', () => {
     expect((await importCsv('Title\nThe 12" Single')).titles).toEqual(['The 12" Single']);
   });
 
+  it('accepts quoted cells whose text has a space before a quote', async () => {
+    const { rows } = await parseTable(`${THREE_COLUMNS}\n${unparse([['Emma', ' "', ', "']])}`);
+
+    expect(rows).toMatchObject([{ cells: ['Emma', ' "', ', "'], defect: null }]);
+  });
+
+  it('accepts a multi-line cell between cells that contain delimiters', async () => {
+    const { rows } = await parseTable(`${THREE_COLUMNS}\n"20,000 Leagues","Jules\nVerne","1,5"`);
+
+    expect(rows).toMatchObject([{ defect: null }]);
+  });
+
   it('reads a quoted cell of 1,000 lines', async () => {
     const review = 'Line, with a comma\n'.repeat(1000);
 

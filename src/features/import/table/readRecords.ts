@@ -14,11 +14,14 @@ interface TableShape {
   columnCount: number;
 }
 
+/** Captures the delimiter before a complete quoted cell, and the cell without its padding. */
+function createQuotedCellPattern(delimiter: string): RegExp {
+  return new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")(?= *(?:[${delimiter}]|$))`, 'gm');
+}
+
 /** Papa Parse recognises a quoted cell only if no space precedes its opening quote. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  if (!text.includes(' "')) return text;
-  const quotedCell = `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")(?= *(?:[${delimiter}]|$))`;
-  return text.replace(new RegExp(quotedCell, 'gm'), '$1$2');
+  return text.includes(' "') ? text.replace(createQuotedCellPattern(delimiter), '$1$2') : text;
 }
 
 /** The result ends with an extra empty record, unless its last quote is unclosed. */
@@ -35,24 +38,26 @@ function countLines(cells: string[]): number {
   return cells.join('').split('\n').length;
 }
 
-/** Returns whether a cell opens a quote after a space, and `removeSpacesBeforeQuotes` found no end. */
-function hasUnclosedPaddedQuote(cells: string[], recordText: string, delimiter: string): boolean {
+/** Papa Parse reports no error for an unclosed quote that follows a space. */
+function hasUnclosedPaddedQuote(recordText: string, delimiter: string): boolean {
   if (!recordText.includes(' "')) return false;
-  // The same characters inside a valid quoted cell do not directly follow a delimiter.
-  return cells.some(
-    (cell) =>
-      UNCLOSED_PADDED_QUOTE.test(cell) && (delimiter + recordText).includes(delimiter + cell),
-  );
+  const unquotedCells = recordText
+    .replace(createQuotedCellPattern(delimiter), '$1')
+    .split(delimiter);
+  return unquotedCells.some((cell) => UNCLOSED_PADDED_QUOTE.test(cell));
 }
 
 /** Two stray quotes enclose the rows between them in what parses as one valid cell. */
-function isEachLineARow(recordLines: string[], { delimiter, columnCount }: TableShape): boolean {
-  if (recordLines.length === 1 || columnCount < 3) return false;
+function isEachLineARow(cells: string[], { delimiter, columnCount }: TableShape): boolean {
+  // With fewer columns, the lines of an ordinary note can have the same shape.
+  if (columnCount < 3) return false;
   // In prose, a space follows the punctuation.
   const unpaddedDelimiter = new RegExp(`[${delimiter}](?! )`);
-  return recordLines.every(
-    (line) => line === '' || line.split(unpaddedDelimiter).length === columnCount,
-  );
+  const lines = cells
+    .map((cell) => (cell.includes('\n') ? cell : ''))
+    .join(delimiter)
+    .split(/\n+/);
+  return lines.every((line) => line.split(unpaddedDelimiter).length === columnCount);
 }
 
 interface WindowResult {
@@ -77,11 +82,11 @@ function parseWindow(lines: string[], shape: TableShape): WindowResult {
 
     const endIndex = result.validLineCount + (hasMultilineRecord ? countLines(cells) : 1);
     const recordLines = lines.slice(result.validLineCount, endIndex);
-    if (hasUnclosedPaddedQuote(cells, recordLines.join('\n'), shape.delimiter)) {
+    if (hasUnclosedPaddedQuote(recordLines.join('\n'), shape.delimiter)) {
       const canWindowGrow = lines.length < WINDOW_LINE_COUNT;
       return { ...result, defect: canWindowGrow ? 'unclosedQuote' : 'strayQuote' };
     }
-    if (isEachLineARow(recordLines, shape)) {
+    if (recordLines.length > 1 && isEachLineARow(cells, shape)) {
       return { ...result, defect: 'strayQuote' };
     }
     result.validRecords.push(cells);

@@ -1,4 +1,5 @@
-import { addDays, isExists } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isExists } from 'date-fns/isExists';
 
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
 
@@ -18,7 +19,6 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
 /** A two-digit year that would be earlier is more likely the day of a YY/MM/DD date. */
 const MIN_TWO_DIGIT_YEAR = 1950;
-const MAX_DATE_LENGTH = 80;
 const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
 
 const TIME_OF_DAY =
@@ -65,7 +65,6 @@ function parseUnambiguousDate(text: string, currentYear: number): LocalDate | nu
 
 /** Returns the calendar date as written in `text`, ignoring any time and time zone, or null. */
 export function parseDate(text: string, currentYear: number): ParsedDate | null {
-  if (text.length > MAX_DATE_LENGTH) return null;
   const dateText = text.toLowerCase().replace(TIME_OF_DAY, '');
 
   const match = YEAR_LAST_DATE.exec(dateText);

@@ -16,6 +16,10 @@ describe('convertReviewToText', () => {
     expect(convertReviewToText(review)).toBe(expectedText);
   });
 
+  it('converts a review with 5,000 unclosed tags', () => {
+    expect(convertReviewToText(`Good${'<span>'.repeat(5000)}`)).toMatch(/^Good/);
+  });
+
   it.each(['I <3 it', '<sigh> Too long', 'If a<b and c>d', 'Q&A', '[a: first point]'])(
     'keeps the plain text %j',
     (review) => {

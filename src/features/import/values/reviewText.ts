@@ -12,13 +12,15 @@ const LITERAL_LESS_THAN = new RegExp(
 
 /** A Goodreads link to a book or an author, such as `[b:Emma|6969|…]`. Captures its label. */
 const GOODREADS_LINK =
-  /\[(?:(?:b|bc|a|ai):([^|[\]]*)\|[^[\]]*|(?:book|bookcover|author|authorimage):([^|[\]]*)[^[\]]*)\]/gi;
+  /\[(?:(?:b|bc|a|ai):([^|[\]]*)\|[^[\]]*|(?:book|bookcover|author|authorimage):([^|[\]]*)(?:\|[^[\]]*)?)\]/gi;
 
 const LINE_BREAK_TAG = /<br *\/?>/gi;
 const EMPHASIS_TAG = /<\/?(?:b|i|u|em|strong)>/gi;
 
 const convertHtml = compile({
   wordwrap: false,
+  // Deeper nesting would overflow the stack.
+  limits: { maxDepth: 200 },
   preserveNewlines: true,
   whitespaceCharacters: ' \t\n\u00a0',
   selectors: [
