@@ -26,6 +26,9 @@ export default async function visitFindCovers({
   await openFindCovers({ catalogue: 'timeout' });
   await pressControl(t('findCovers.start'));
   await captureState('running');
+  await pressControl(t('common.cancel'));
+  await findControl(page, 'button', t('findCovers.resume')).waitFor();
+  await captureState('cancelled');
 
   await openFindCovers({ catalogue: 'error' });
   await pressControl(t('findCovers.start'));

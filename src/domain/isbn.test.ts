@@ -12,6 +12,10 @@ describe('parseIsbn', () => {
     expect(parseIsbn('080442957x')).toBe('9780804429573');
   });
 
+  it('accepts a registrant range that isbn3 does not list', () => {
+    expect(parseIsbn('9795000000006')).toBe('9795000000006');
+  });
+
   it('accepts the prefix 979', () => {
     expect(parseIsbn('9791090636071')).toBe('9791090636071');
   });

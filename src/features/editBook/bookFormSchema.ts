@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
-import { array, mixed, number, object, string, type ObjectSchema } from 'yup';
+import { array, mixed, number, object, string, type ObjectSchema, type StringSchema } from 'yup';
 
+import { createNumberSchema } from '@/components/forms/numberSchemas';
 import { BOOK_FORMATS, MAX_PAGE_COUNT } from '@/domain/book';
 import { parseIsbn } from '@/domain/isbn';
 import { parseWholeNumber } from '@/domain/wholeNumber';
@@ -17,17 +18,15 @@ function hasOrderedDates({ startedAt, finishedAt, dnfAt }: ReadingState): boolea
   return startedAt === null || endedAt === null || startedAt <= endedAt;
 }
 
-function getPageCountError(text: string, reading: ReadingState, t: TFunction): string | null {
-  if (isBlank(text)) return null;
-  const pageCount = parseWholeNumber(text);
-  if (pageCount === null || pageCount < 1 || pageCount > MAX_PAGE_COUNT) {
-    return t('editBook.errors.pageCount', { limit: MAX_PAGE_COUNT });
-  }
-  // The current page of a finished book follows its page count.
-  if (reading.status !== 'finished' && pageCount < reading.currentPage) {
-    return t('editBook.errors.belowCurrentPage', { page: reading.currentPage });
-  }
-  return null;
+function createOptionalPageCountSchema(t: TFunction): StringSchema<string> {
+  const rangeSchema = createNumberSchema(t, { min: 1, max: MAX_PAGE_COUNT, isRequired: false });
+  return rangeSchema.test((text, { parent, createError }) => {
+    const { status, currentPage } = (parent as BookFormValues).reading;
+    const pageCount = parseWholeNumber(text);
+    // The current page of a finished book follows its page count.
+    if (pageCount === null || pageCount >= currentPage || status === 'finished') return true;
+    return createError({ message: t('editBook.errors.belowCurrentPage', { page: currentPage }) });
+  });
 }
 
 export function createBookFormSchema(t: TFunction): ObjectSchema<BookFormValues> {
@@ -36,10 +35,7 @@ export function createBookFormSchema(t: TFunction): ObjectSchema<BookFormValues>
   return object({
     title: text.test('required', t('editBook.errors.title'), (title) => !isBlank(title)),
     authors: textList,
-    pageCount: text.test((pageCount, { parent, createError }) => {
-      const message = getPageCountError(pageCount, (parent as BookFormValues).reading, t);
-      return message === null || createError({ message });
-    }),
+    pageCount: createOptionalPageCountSchema(t),
     isbn: text.test(
       'checksum',
       t('editBook.errors.isbn'),

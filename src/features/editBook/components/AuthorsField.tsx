@@ -43,7 +43,7 @@ export function AuthorsField({ control }: BookFieldProps): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-4">
       {authors.map((author, index) => (
         <TextField
           key={index}
@@ -52,7 +52,6 @@ export function AuthorsField({ control }: BookFieldProps): ReactNode {
               ? t('editBook.author')
               : t('editBook.numberedAuthor', { position: index + 1 })
           }
-          isLabelHidden={index > 0}
           value={author}
           onChangeText={(name) => setAuthor(index, name)}
           autoFocus={index > 0 && author === ''}

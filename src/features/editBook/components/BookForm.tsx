@@ -16,6 +16,7 @@ import type { BookFormValues } from '../bookFormValues';
 import { AuthorsField } from './AuthorsField';
 import { CoverField } from './CoverField';
 import { EditionFields } from './EditionFields';
+import { FormatField } from './FormatField';
 import { GenresField } from './GenresField';
 import { ReadingFields } from './ReadingFields';
 import { ShelvesField } from './ShelvesField';
@@ -64,8 +65,6 @@ export function BookForm({
       />
       <AuthorsField control={control} />
       <EditionFields control={control} />
-      <GenresField control={control} />
-      <OrnamentDivider />
       <ReadingFields control={control} initialState={initialValues.reading} />
       <Controller
         control={control}
@@ -76,6 +75,9 @@ export function BookForm({
           </Field>
         )}
       />
+      <OrnamentDivider />
+      <FormatField control={control} />
+      <GenresField control={control} />
       <ShelvesField control={control} />
       <FormTextField
         control={control}

@@ -1,13 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { Field } from '@/components/forms/Field';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { BOOK_FORMATS } from '@/domain/book';
 import { useIsLargeText } from '@/themes/useFontScale';
 
 import type { BookFieldProps } from './bookFieldProps';
@@ -15,38 +11,27 @@ import type { BookFieldProps } from './bookFieldProps';
 export function EditionFields({ control }: BookFieldProps): ReactNode {
   const { t } = useTranslation();
   const isRow = !useIsLargeText();
-  const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
 
   return (
-    <>
-      <View className={clsx('gap-3', isRow && 'flex-row')}>
-        <FormTextField
-          control={control}
-          name="pageCount"
-          label={t('editBook.pageCount')}
-          inputMode="numeric"
-          className={clsx(isRow && 'w-1/3')}
-        />
-        {/* Not the numeric keypad: an ISBN-10 can end in X. */}
-        <FormTextField
-          control={control}
-          name="isbn"
-          label={t('bookDetail.facts.isbn')}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
-          className={clsx(isRow && 'flex-1')}
-        />
-      </View>
-      <Field label={t('bookDetail.facts.format')}>
-        <SegmentedControl
-          label={t('bookDetail.facts.format')}
-          options={BOOK_FORMATS.map((value) => ({ value, label: t(`format.${value}`) }))}
-          value={format}
-          onChange={setFormat}
-        />
-      </Field>
-    </>
+    <View className={clsx('gap-3', isRow && 'flex-row')}>
+      <FormTextField
+        control={control}
+        name="pageCount"
+        label={t('editBook.pageCount')}
+        inputMode="numeric"
+        className={clsx(isRow && 'w-1/3')}
+      />
+      {/* Not the numeric keypad: an ISBN-10 can end in X. */}
+      <FormTextField
+        control={control}
+        name="isbn"
+        label={t('bookDetail.facts.isbn')}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        className={clsx(isRow && 'flex-1')}
+      />
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import RepeatIcon from '@hugeicons/core-free-icons/RepeatIcon';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +71,7 @@ export function ReadingFields({
           onChange={(status) => void selectStatus(status)}
         />
       </Field>
-      {state.isReread && <Notice message={t('editBook.rereadNotice')} />}
+      {state.isReread && <Notice icon={RepeatIcon} message={t('editBook.rereadNotice')} />}
       {dateNames.length > 0 && (
         <View className="flex-row flex-wrap gap-3">
           {dateNames.map((name) => (

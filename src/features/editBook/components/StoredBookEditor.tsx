@@ -28,7 +28,7 @@ export function StoredBookEditor({ bookId, initialValues }: StoredBookEditorProp
   const navigation = useNavigation();
   const toast = useToast();
   const { form, disableGuard } = useBookForm(initialValues);
-  const { confirmDelete } = useBookDeletion(() => {
+  const { isDeleting, confirmDelete } = useBookDeletion(() => {
     disableGuard();
     navigation.dispatch(StackActions.popToTop());
   });
@@ -64,7 +64,8 @@ export function StoredBookEditor({ bookId, initialValues }: StoredBookEditorProp
         label={t('editBook.delete')}
         variant="destructive"
         icon={Delete02Icon}
-        onPress={() => confirmDelete({ id: bookId, title: initialValues.title })}
+        isBusy={isDeleting}
+        onPress={() => void confirmDelete({ id: bookId, title: initialValues.title })}
         className="mt-2"
       />
     </BookForm>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BookCover } from '@/components/books/BookCover';
+import { ShelfEdge } from '@/components/shelves/ShelfEdge';
 import { useBookQuery } from '@/queries/bookQueries';
 import { COVER_HEIGHT_RATIO } from '@/themes/placeholderCover';
 
@@ -24,7 +25,7 @@ export function CoverPreviewRow({ bookIds }: { bookIds: string[] }): ReactNode {
           <CoverPreview key={bookId} bookId={bookId} />
         ))}
       </View>
-      <View className="h-1.5 rounded-cover bg-accent/50" />
+      <ShelfEdge />
     </View>
   );
 }

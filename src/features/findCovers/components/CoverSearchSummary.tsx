@@ -6,9 +6,12 @@ import { AdaptiveRow } from '@/components/layout/AdaptiveRow';
 import { Card } from '@/components/layout/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import type { CoverSearchProgress } from '../runCoverSearch';
+
+const BOOKS_PER_ANNOUNCEMENT = 50;
 
 interface CoverSearchSummaryProps {
   progress: CoverSearchProgress;
@@ -25,6 +28,7 @@ export function CoverSearchSummary({
     checked: progress.checkedCount,
     total: candidateCount,
   });
+  useAnnouncement(progress.checkedCount % BOOKS_PER_ANNOUNCEMENT === 1 ? progressText : null);
   const totals = [
     { label: t('findCovers.coversAdded'), count: progress.coverCount },
     { label: t('findCovers.genresAdded'), count: progress.genreBookCount },

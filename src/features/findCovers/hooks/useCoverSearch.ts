@@ -1,5 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useExclusiveAction } from '@/components/controls/useExclusiveAction';
+import { useCancellableTask } from '@/components/useCancellableTask';
 import type { WriteContext } from '@/database/schema';
 import { useDatabaseMutation } from '@/queries/useDatabaseMutation';
 import { createRateLimiter } from '@/services/rateLimiter';
@@ -10,57 +12,50 @@ import { INITIAL_PROGRESS, runCoverSearch, type CoverSearchProgress } from '../r
 /** 300 downloads a minute. The catalogue allows 400. */
 const DOWNLOAD_INTERVAL_MS = 200;
 
-export type CoverSearchStatus = 'ready' | 'running' | 'cancelled' | 'offline' | 'error' | 'done';
+type CoverSearchStatus = 'ready' | 'running' | 'cancelled' | 'offline' | 'error' | 'done';
 
 interface CoverSearch {
   status: CoverSearchStatus;
   progress: CoverSearchProgress;
+  /** True from `cancelSearch` until the pending request has ended. */
+  isCancelling: boolean;
   /** Starts the search, or resumes it after the last checked book. */
   startSearch(): void;
-  /** Resolves when the current request has ended. */
-  cancelSearch(): Promise<unknown>;
+  cancelSearch(): void;
 }
 
 export function useCoverSearch(): CoverSearch {
   const services = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const [isCancelling, setIsCancelling] = useState(false);
   const [downloadRateLimiter] = useState(() => createRateLimiter(DOWNLOAD_INTERVAL_MS));
-  const activeRunRef = useRef<{ controller: AbortController; completion: Promise<unknown> }>(null);
+  const { runTask, cancelTask } = useCancellableTask();
   const searchMutation = useDatabaseMutation(searchCovers);
+  const { runAction } = useExclusiveAction(() =>
+    searchMutation.mutateAsync().finally(() => setIsCancelling(false)),
+  );
 
-  useEffect(() => () => activeRunRef.current?.controller.abort(), []);
-
-  async function searchCovers(
-    context: WriteContext,
-    signal: AbortSignal,
-  ): Promise<CoverSearchStatus> {
-    if (!(await services.connectivity.isConnected())) return 'offline';
-    try {
+  async function searchCovers(context: WriteContext): Promise<CoverSearchStatus> {
+    const outcome = await runTask(async ({ signal }) => {
+      if (!(await services.connectivity.isConnected())) throw new Error('The device is offline');
       await runCoverSearch(
         { ...services, ...context, downloadRateLimiter, signal, onProgress: setProgress },
         progress,
       );
-      return 'done';
-    } catch {
-      if (signal.aborted) return 'cancelled';
-      return (await services.connectivity.isConnected()) ? 'error' : 'offline';
-    }
+    });
+    if (outcome.status === 'completed') return 'done';
+    if (outcome.status === 'cancelled') return 'cancelled';
+    return (await services.connectivity.isConnected()) ? 'error' : 'offline';
   }
 
   return {
     status: searchMutation.isPending ? 'running' : (searchMutation.data ?? 'ready'),
     progress,
-    startSearch() {
-      if (activeRunRef.current !== null) return;
-      const controller = new AbortController();
-      const completion = searchMutation.mutateAsync(controller.signal).finally(() => {
-        activeRunRef.current = null;
-      });
-      activeRunRef.current = { controller, completion };
-    },
-    async cancelSearch() {
-      activeRunRef.current?.controller.abort();
-      await activeRunRef.current?.completion;
+    isCancelling,
+    startSearch: () => void runAction(),
+    cancelSearch() {
+      setIsCancelling(true);
+      cancelTask();
     },
   };
 }

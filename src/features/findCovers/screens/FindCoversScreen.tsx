@@ -1,5 +1,4 @@
 import ImageDone01Icon from '@hugeicons/core-free-icons/ImageDone01Icon';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +8,7 @@ import { ErrorState } from '@/components/states/ErrorState';
 import { Skeleton } from '@/components/states/Skeleton';
 import { countCoverCandidates, listCoverCandidates } from '@/database/coverCandidates';
 import type { Database } from '@/database/schema';
-import { useDatabase } from '@/queries/DatabaseContext';
+import { useSnapshotQuery } from '@/queries/useSnapshotQuery';
 
 import { CoverSearchView, type CoverSearchScope } from '../components/CoverSearchView';
 
@@ -29,13 +28,8 @@ async function readSearchScope(database: Database): Promise<CoverSearchScope> {
 
 export function FindCoversScreen(): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
-  // Read once and never invalidated, so that the total stays constant while books are filled.
-  const scopeQuery = useQuery({
-    queryKey: ['coverSearchScope'],
-    queryFn: () => readSearchScope(database),
-    gcTime: 0,
-  });
+  // A snapshot, so that the total stays constant while books are filled.
+  const scopeQuery = useSnapshotQuery(readSearchScope);
 
   if (scopeQuery.isSuccess && scopeQuery.data.candidateCount > 0) {
     return <CoverSearchView {...scopeQuery.data} />;
