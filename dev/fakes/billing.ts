@@ -71,6 +71,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     async restore() {
       if ((await requestState()) === 'restorable') control.setValue('active');
+      return 'completed';
     },
     async getEntitlement(): Promise<StoreEntitlement> {
       const state = await requestState();

@@ -32,14 +32,14 @@ export async function refreshEntitlement(
   return isProActive(cache.getState(), clock.getNow());
 }
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | StoreFailure;
+export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | StoreFailure;
 
 export async function restorePurchases(
   services: BillingServices,
   cache: Stores['entitlement'],
 ): Promise<RestoreOutcome> {
   try {
-    await services.billing.restore();
+    if ((await services.billing.restore()) === 'cancelled') return 'cancelled';
     return (await refreshEntitlement(services, cache)) ? 'restored' : 'nothingToRestore';
   } catch (error) {
     return getStoreFailure(error);

@@ -29,7 +29,7 @@ export interface BillingService {
   getOffer(): Promise<Offer>;
   purchase(): Promise<PurchaseOutcome>;
   /** Synchronises earlier purchases with the store, which may ask the reader to sign in. */
-  restore(): Promise<void>;
+  restore(): Promise<'completed' | 'cancelled'>;
   getEntitlement(): Promise<StoreEntitlement>;
   openSubscriptionManagement(): Promise<void>;
   /** Calls `listener` after a renewal, refund or approval that happened outside the app. */

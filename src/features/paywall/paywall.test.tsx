@@ -96,6 +96,15 @@ describe('Paywall', () => {
     expect(await findSuccessHeading()).toBeOnTheScreen();
   });
 
+  it('shows no message after a cancelled restore', async () => {
+    const { billing } = await openPaywall('free');
+    jest.spyOn(billing, 'restore').mockResolvedValue('cancelled');
+
+    await pressControl('Restore');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('says when there is nothing to restore', async () => {
     await openPaywall('free');
 

@@ -30,6 +30,7 @@ export function SubscriptionSection(): ReactNode {
   );
   const restoration = useExclusiveAction(async () => {
     const outcome = await restorePurchases(services, entitlement);
+    if (outcome === 'cancelled') return;
     if (outcome === 'restored') toast.showSuccess(t('subscription.restored'));
     else toast.showError(t(`subscription.messages.${outcome}`));
   });
