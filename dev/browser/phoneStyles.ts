@@ -4,6 +4,8 @@ import textVariants from '@/themes/textVariants.json';
 const BASE_RULES = `
   body { overflow: hidden; -webkit-font-smoothing: antialiased; }
   * { scrollbar-width: none; }
+  /* A phone keeps the layout, and so the scroll position, of a covered screen. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   input:focus, textarea:focus { outline: none; }
   html[dir='rtl'] .text-left { text-align: right; }
   html[dir='rtl'] .text-right { text-align: left; }
