@@ -4,6 +4,15 @@ import { buildArchive, editJsonEntry, validateArchive } from '@tests/backup/back
 import { createTestServices } from '@tests/testContext';
 
 const MANIFEST = 'deckle-backup.json';
+const WATCH_PAYLOAD = {
+  bookId: 'book',
+  bookTitle: 'Emma',
+  startedAt: '2026-06-14T12:00:00Z',
+  localDate: '2026-06-14',
+  elapsedSeconds: 60,
+  startPage: 0,
+  endPage: 1,
+};
 
 let archive: Uint8Array;
 
@@ -39,6 +48,18 @@ describe('validateBackup', () => {
     ['another format', zipSync({ [MANIFEST]: strToU8('{"format":"other","version":1}') })],
   ])('refuses %s as foreign', async (_name, bytes) => {
     expect(await getRefusalReason(bytes)).toBe('foreign');
+  });
+
+  it.each([
+    { kind: 'malformed' },
+    { kind: 'lastPageReached', bookId: 'book' },
+    { kind: 'bookDeleted', payload: WATCH_PAYLOAD },
+  ])('accepts a pending $kind watch notice', async (notice) => {
+    const bytes = editJsonEntry(archive, 'tables/watchDeliveries/1.json', ([row]) => [
+      { ...row, pendingNotice: JSON.stringify(notice) },
+    ]);
+
+    expect(await getRefusalReason(bytes)).toBeNull();
   });
 
   it('refuses a backup without its last byte as truncated', async () => {
@@ -103,6 +124,7 @@ describe('validateBackup', () => {
     ['diaryEntries', { sessionId: 'missing' }],
     ['quotes', { bookId: 'missing' }],
     ['goals', { targetBooks: 0 }],
+    ['watchDeliveries', { pendingNotice: '{"kind":"bookDeleted"}' }],
   ])('refuses a row of %s with %j', async (table, columns) => {
     const bytes = editJsonEntry(archive, `tables/${table}/1.json`, ([row]) => [
       { ...row, ...columns },

@@ -8,10 +8,10 @@ import {
   allowNull,
   isDate,
   isInstant,
-  isJson,
   isNonBlankString,
   isString,
   isStringArray,
+  isWatchNoticeJson,
   requireInteger,
   requireLength,
   requireNumber,
@@ -30,7 +30,7 @@ export interface TableRules<Row> {
   isConsistent?(row: Row): boolean;
 }
 
-/** No rule is stricter than the database schema, so every stored row can be restored. */
+/** The column types and schema constraints only. A form's rule could refuse a stored row. */
 export const TABLE_RULES: { [Table in BackupTable]: TableRules<BackupRows[Table]> } = {
   books: {
     columns: {
@@ -139,7 +139,11 @@ export const TABLE_RULES: { [Table in BackupTable]: TableRules<BackupRows[Table]
     getPrimaryKey: ({ year }) => String(year),
   },
   watchDeliveries: {
-    columns: { sessionId: isString, receivedAt: isInstant, pendingNotice: allowNull(isJson) },
+    columns: {
+      sessionId: isString,
+      receivedAt: isInstant,
+      pendingNotice: allowNull(isWatchNoticeJson),
+    },
     getPrimaryKey: ({ sessionId }) => sessionId,
   },
 };

@@ -1,5 +1,6 @@
 import { isLocalDate } from '@/domain/localDate';
 import { countCharacters } from '@/domain/text';
+import { parseWatchPayload, type WatchNotice } from '@/domain/watchSession';
 
 // Plain predicates, because a large backup has about a million values and Hermes has no JIT.
 export type Predicate = (value: unknown) => boolean;
@@ -25,11 +26,15 @@ export function isInstant(value: unknown): boolean {
   return isString(value) && !Number.isNaN(Date.parse(value));
 }
 
-export function isJson(value: unknown): boolean {
+export function isWatchNoticeJson(value: unknown): boolean {
   if (!isString(value)) return false;
   try {
-    JSON.parse(value);
-    return true;
+    const notice = JSON.parse(value) as WatchNotice;
+    if (notice.kind === 'lastPageReached') return isString(notice.bookId);
+    if (notice.kind === 'bookDeleted') {
+      return parseWatchPayload(JSON.stringify(notice.payload)) !== null;
+    }
+    return notice.kind === 'malformed';
   } catch {
     return false;
   }

@@ -25,7 +25,7 @@ body {
   widows: 2;
 }
 h1, h2, h3 { font-family: Heading, serif; font-weight: 600; line-height: 1.25; }
-h3, p, blockquote { unicode-bidi: plaintext; }
+.book-title, .book-authors, .prose { unicode-bidi: plaintext; }
 .overline { font-size: 8pt; letter-spacing: 1.4pt; text-transform: uppercase; color: ${colors.accent}; }
 .definitions { position: absolute; width: 0; height: 0; }
 
