@@ -1,7 +1,7 @@
 import type { SessionDraft } from '@/domain/session';
+import { BOOK_ID, createBookContext, readBook } from '@tests/bookContext';
 import { buildDiaryEntry, buildSession } from '@tests/builders';
 import { expectAtomicWrite } from '@tests/faultInjection';
-import { BOOK_ID, createBookContext, readBook } from '@tests/bookContext';
 
 import { countRows } from './rowCounts';
 import { createSession, deleteSession, updateSession } from './sessionRepository';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '../renderApp';
 import { readJournal } from '../bookContext';
+import { fillField, pressControl } from '../renderApp';
 import { renderBookDetail } from '../renderBookDetail';
 
 it('saves a typed place without coordinates when the location permission is denied', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, renderApp } from '../renderApp';
 import { createBookContext } from '../bookContext';
+import { fillField, pressControl, renderApp } from '../renderApp';
 
 async function openBook() {
   const context = await createBookContext(

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { BOOK_ID, createBookContext } from '@tests/bookContext';
 import { buildDiaryEntry, buildPastRead, buildQuote, buildSession } from '@tests/builders';
 import { fillField, pickDate, pressControl, renderApp } from '@tests/renderApp';
-import { BOOK_ID, createBookContext } from '@tests/bookContext';
 import { renderBookDetail } from '@tests/renderBookDetail';
 
 describe('the Sessions section', () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listPastReads } from '@/database/pastReadRepository';
-import { pressControl } from '@tests/renderApp';
 import { BOOK_ID, readBook } from '@tests/bookContext';
+import { pressControl } from '@tests/renderApp';
 import { renderBookDetail } from '@tests/renderBookDetail';
 
 const FINISHED_FIELDS = {

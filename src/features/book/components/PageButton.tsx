@@ -26,7 +26,7 @@ export function PageButton({ page, pageCount, onPress }: PageButtonProps): React
     <Pressable
       label={t('common.pageOfTotal', { page, total: pageCount })}
       onPress={onPress}
-      className="min-h-11 shrink grow flex-row flex-wrap items-baseline justify-center gap-x-2 py-1"
+      className="min-h-11 shrink grow flex-row flex-wrap items-baseline justify-center gap-x-1.5 py-1"
     >
       <Text color="textSecondary">{prefix}</Text>
       <Text variant="headline" align="center" className="min-w-8 border-b border-outline pb-0.5">

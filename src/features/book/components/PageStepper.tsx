@@ -32,7 +32,7 @@ export function PageStepper({ bookId, page, pageCount, onEditPage }: PageStepper
   }
 
   const pageButton = <PageButton page={page} pageCount={pageCount} onPress={onEditPage} />;
-  const stepClasses = clsx('size-12 rounded-control bg-controlBackground', isLargeText && 'grow');
+  const stepClasses = clsx('rounded-control bg-controlBackground', isLargeText && 'grow');
 
   return (
     <View className="gap-1">

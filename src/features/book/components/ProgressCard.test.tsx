@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { BOOK_ID } from '@tests/bookContext';
 import { buildSession } from '@tests/builders';
 import { fillField, pressControl } from '@tests/renderApp';
-import { BOOK_ID } from '@tests/bookContext';
 import { renderBookDetail } from '@tests/renderBookDetail';
 import { failStatements } from '@tests/testContext';
 

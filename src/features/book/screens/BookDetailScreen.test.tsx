@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { countRows } from '@/database/rowCounts';
+import { BOOK_ID, createBookContext } from '@tests/bookContext';
 import { buildBooks, buildShelf } from '@tests/builders';
 import { pressControl, renderApp } from '@tests/renderApp';
-import { BOOK_ID, createBookContext } from '@tests/bookContext';
 import { renderBookDetail } from '@tests/renderBookDetail';
 import { createTestContext, failStatements } from '@tests/testContext';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '@tests/renderApp';
 import { readJournal } from '@tests/bookContext';
+import { fillField, pressControl } from '@tests/renderApp';
 import { renderBookDetail } from '@tests/renderBookDetail';
 
 async function openDiary() {

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BookTitleCaption } from '@/components/books/BookTitleCaption';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { OrnamentDivider } from '@/components/layout/OrnamentDivider';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Notice } from '@/components/states/Notice';
-import { BookTitleCaption } from '@/components/books/BookTitleCaption';
 import type { Book } from '@/domain/book';
 import { useActiveTimer } from '@/stores/useActiveTimer';
 

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
 import { createStores } from '@/stores/stores';
+import { BOOK_ID, readJournal } from '@tests/bookContext';
 import { buildBook } from '@tests/builders';
 import { fillField, pressControl, restartApp } from '@tests/renderApp';
-import { BOOK_ID, readJournal } from '@tests/bookContext';
 import { renderBookDetail } from '@tests/renderBookDetail';
 import { failStatements, type TestContext } from '@tests/testContext';
 

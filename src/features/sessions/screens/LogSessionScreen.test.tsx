@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Book } from '@/domain/book';
+import { BOOK_ID, readJournal } from '@tests/bookContext';
 import { buildDiaryEntry, buildSession } from '@tests/builders';
 import { fillField, pickDate, pressControl } from '@tests/renderApp';
-import { BOOK_ID, readJournal } from '@tests/bookContext';
 import { renderBookDetail } from '@tests/renderBookDetail';
 import { failStatements } from '@tests/testContext';
 
