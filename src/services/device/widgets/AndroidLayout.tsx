@@ -162,10 +162,10 @@ export function AndroidLayout(props: AndroidProps, environment: WidgetEnvironmen
   }
 
   function renderGoal(goal: GoalContent): ReactElement {
-    if (props.widgetSize === 'small') return renderRing(goal, 104);
+    if (props.widgetSize === 'small') return renderRing(goal, 100);
     return (
       <Row verticalAlignment="center" modifiers={[fillMaxSize()]}>
-        {renderRing(goal, 104)}
+        {renderRing(goal, 100)}
         {renderGap(18)}
         <Column>
           {renderText(goal.heading, 11, palette.accent)}

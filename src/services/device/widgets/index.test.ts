@@ -6,9 +6,9 @@ import { buildSnapshot } from '@tests/widgets/buildSnapshot';
 import { excludeFromBackup } from '../../../../modules/backup-exclusion';
 import { deviceImages } from '../images';
 
+import { createDeviceWidgets } from '.';
 import { updateWidgets } from './updateWidgets';
 
-import { createDeviceWidgets } from '.';
 
 jest.mock('expo-widgets', () => ({ widgetsDirectory: 'file:///widgets/' }));
 jest.mock('../../../../modules/backup-exclusion');
