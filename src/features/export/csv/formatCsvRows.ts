@@ -16,7 +16,8 @@ const COLUMNS = Object.keys(EXPORT_HEADERS);
 
 /** Wraps `isbn` as Goodreads does, so that a spreadsheet does not convert it to a number. */
 function formatIsbnCell(isbn: string | null | undefined): string | null {
-  return isbn ? `="${isbn}"` : null;
+  // A restored backup can hold any 13 characters, which must not end the string literal.
+  return isbn ? `="${isbn.replaceAll('"', '""')}"` : null;
 }
 
 function toExportRow({ book, shelfNames, quoteTexts }: CsvExportEntry): ExportRow {

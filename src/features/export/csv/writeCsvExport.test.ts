@@ -46,6 +46,12 @@ describe('writeCsvExport', () => {
     expect(rows[0].ISBN13).toBe('="9799999999990"');
   });
 
+  it('keeps a malformed ISBN inside its string literal', async () => {
+    const { rows } = await exportLibrary({ books: [buildBook({ isbn: '"&SUM(A1:A9)&' })] });
+
+    expect(rows[0].ISBN13).toBe('="""&SUM(A1:A9)&"');
+  });
+
   it('escapes a formula in every text column', async () => {
     const book = buildBook({ title: '=A1', authors: ['+A1', '-A1'], notes: '@A1' });
     const shelf = buildShelf({ name: '=B1' });
