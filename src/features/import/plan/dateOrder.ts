@@ -3,7 +3,7 @@ import type { DateOrder, ParsedDate } from '../values/dates';
 import type { ImportEntry } from './readEntry';
 
 /** A date that the reader is asked about, because the file does not determine its order. */
-export interface AmbiguousDate extends ParsedDate {
+interface AmbiguousDate extends ParsedDate {
   rowNumber: number;
 }
 

@@ -5,7 +5,7 @@ import type { RowDefect } from '../table/parseTable';
 import type { DateOrderInference } from './dateOrder';
 import type { ImportEntry, UnreadableKind } from './readEntry';
 
-export type SkipReason = 'sameIsbn' | 'sameTitleAndAuthor' | 'repeatedInFile' | 'freeLimit';
+type SkipReason = 'sameIsbn' | 'sameTitleAndAuthor' | 'repeatedInFile' | 'freeLimit';
 export type FailureReason = RowDefect | 'noTitle' | 'totalsRow';
 
 export interface SkippedRow {
