@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/services/appForeground';
 import type { CameraPermission } from '@/services/scanner';
 import { useServices } from '@/services/ServicesContext';
 
@@ -15,10 +15,9 @@ export function useCameraStatus(): { status: CameraStatus; reportCameraError(): 
   useEffect(() => {
     scanner.requestPermission().then(setStatus, reportCameraError);
     // Android's permission prompt changes the app state, so requesting here would loop.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') scanner.getPermission().then(setStatus, reportCameraError);
+    return subscribeToForeground(() => {
+      scanner.getPermission().then(setStatus, reportCameraError);
     });
-    return () => subscription.remove();
   }, [scanner, reportCameraError]);
 
   return { status, reportCameraError };
