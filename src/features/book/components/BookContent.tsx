@@ -17,10 +17,10 @@ const FOCUS_TOP_MARGIN = 64;
 
 async function scrollToFocus(list: FlashListRef<SectionItem>, itemIndex: number): Promise<void> {
   if (itemIndex === -1) {
-    list.scrollToOffset({ offset: list.getFirstItemOffset() - FOCUS_TOP_MARGIN });
+    list.scrollToOffset({ offset: list.getFirstItemOffset() - FOCUS_TOP_MARGIN, animated: false });
     return;
   }
-  const target = { index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN };
+  const target = { index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN, animated: false };
   // The first call uses estimated item heights. The second uses the heights measured after it.
   await list.scrollToIndex(target);
   await list.scrollToIndex(target);
