@@ -15,15 +15,12 @@ import { SectionItemCard } from './SectionItemCard';
 /** Keeps the section tabs, or the end of the previous item, visible above the focused content. */
 const FOCUS_TOP_MARGIN = 64;
 
-async function scrollToFocus(list: FlashListRef<SectionItem>, itemIndex: number): Promise<void> {
+function scrollToFocus(list: FlashListRef<SectionItem>, itemIndex: number): void {
   if (itemIndex === -1) {
     list.scrollToOffset({ offset: list.getFirstItemOffset() - FOCUS_TOP_MARGIN, animated: false });
-    return;
+  } else {
+    void list.scrollToIndex({ index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN, animated: false });
   }
-  const target = { index: itemIndex, viewOffset: -FOCUS_TOP_MARGIN, animated: false };
-  // The first call uses estimated item heights. The second uses the heights measured after it.
-  await list.scrollToIndex(target);
-  await list.scrollToIndex(target);
 }
 
 interface BookContentProps {
@@ -45,7 +42,7 @@ export function BookContent({ detail, focus, onScroll }: BookContentProps): Reac
   useEffect(() => {
     if (!canScroll || !isFocusPendingRef.current || listRef.current === null) return;
     isFocusPendingRef.current = false;
-    void scrollToFocus(listRef.current, focusIndex);
+    scrollToFocus(listRef.current, focusIndex);
   }, [canScroll, focusIndex]);
 
   return (
