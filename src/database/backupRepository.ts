@@ -12,6 +12,7 @@ import { insertRows } from './bulkSql';
 import { insertQuotes } from './quoteRepository';
 import { countRows } from './rowCounts';
 import type { BookRow, Database, DatabaseTransaction, Schema } from './schema';
+import type { SearchTableName } from './searchIndex';
 import { insertDiaryEntries } from './sessionRepository';
 import { insertShelves } from './shelfRepository';
 
@@ -49,7 +50,8 @@ const ROW_INSERTERS: { [Table in BackupTable]: RowInserter<BackupRows[Table]> } 
 /** Each table follows the tables that it references. */
 export const BACKUP_TABLES = Object.keys(ROW_INSERTERS) as BackupTable[];
 
-const PAGE_ROW_COUNT = 250;
+const PAGE_ROW_COUNT = 1000;
+const SEARCH_TABLES: SearchTableName[] = ['bookSearch', 'noteSearch', 'quoteSearch', 'diarySearch'];
 
 export async function countBackupRows(database: Database): Promise<RowCounts> {
   const rowCounts: Partial<RowCounts> = {};
@@ -90,6 +92,7 @@ export function insertBackupRows<Table extends BackupTable>(
 }
 
 export async function deleteAllRows(transaction: DatabaseTransaction): Promise<void> {
-  // Referencing tables first, which avoids one cascading delete per parent row.
-  for (const table of [...BACKUP_TABLES].reverse()) await transaction.deleteFrom(table).execute();
+  // Dependent tables first, so that the per-row triggers and cascades find nothing to delete.
+  for (const table of [...BACKUP_TABLES, ...SEARCH_TABLES].reverse())
+    await transaction.deleteFrom(table).execute();
 }

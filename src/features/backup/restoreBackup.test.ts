@@ -44,12 +44,12 @@ describe('restoreBackup', () => {
     });
   });
 
-  it('keeps more books than the free limit', async () => {
-    const source = await createTestContext({ books: buildBooks(600) });
+  it('keeps every book of a large library without Pro', async () => {
+    const source = await createTestContext({ books: buildBooks(1001) });
 
     await restoreArchive(target, await createArchive(source));
 
-    expect(listTitles(target)).toHaveLength(600);
+    expect(listTitles(target)).toHaveLength(1001);
   });
 
   it('applies the settings of the backup', async () => {

@@ -23,7 +23,8 @@ import { createZipWriter, type ZipWriter } from './archive/zipWriter';
 import { getLibraryContents } from './libraryContents';
 import { createProgressTracker, type ProgressTracker } from './progressTracker';
 
-const MAX_PART_LENGTH = 1_000_000;
+/** Bounds the work of one JavaScript task when the part is validated or restored. */
+const MAX_PART_LENGTH = 400_000;
 
 interface BackupSource {
   database: Database;
