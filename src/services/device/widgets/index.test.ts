@@ -6,9 +6,8 @@ import { buildSnapshot } from '@tests/widgets/buildSnapshot';
 import { excludeFromBackup } from '../../../../modules/backup-exclusion';
 import { deviceImages } from '../images';
 
-import { createDeviceWidgets } from '.';
+import { createDeviceWidgets } from './index';
 import { updateWidgets } from './updateWidgets';
-
 
 jest.mock('expo-widgets', () => ({ widgetsDirectory: 'file:///widgets/' }));
 jest.mock('../../../../modules/backup-exclusion');
