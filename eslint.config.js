@@ -49,10 +49,11 @@ const entryZones = [
   },
 ];
 
-const ICON_BARREL = {
-  name: '@hugeicons/core-free-icons',
-  message: 'The barrel doubles the bundle size. Import @hugeicons/core-free-icons/<Name>Icon.',
-};
+const BARREL_MODULES = ['@hugeicons/core-free-icons', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: `Metro bundles the whole barrel. Import ${name}/<export>.`,
+}));
 
 const UNTHEMED_PRIMITIVES = {
   name: 'react-native',
@@ -99,7 +100,7 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, ...featureZones, ...entryZones] },
       ],
-      'no-restricted-imports': ['error', { paths: [ICON_BARREL] }],
+      'no-restricted-imports': ['error', { paths: BARREL_MODULES }],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
       'no-restricted-properties': [
         'error',
@@ -120,7 +121,9 @@ module.exports = defineConfig([
   {
     files: ['src/{features,navigation}/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { paths: [ICON_BARREL, UNTHEMED_PRIMITIVES] }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...BARREL_MODULES, UNTHEMED_PRIMITIVES] }],
+    },
   },
   {
     files: ['src/domain/**'],

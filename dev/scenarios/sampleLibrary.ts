@@ -1,4 +1,6 @@
-import { addHours, min as getEarliestDate, subHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min as getEarliestDate } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
 
 import { DEFAULT_BOOK_FIELDS, type Book, type BookFields } from '@/domain/book';
 import {

@@ -1,12 +1,10 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  isValid,
-  lastDayOfMonth,
-  lightFormat,
-  parseISO,
-  setMonth,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { setMonth } from 'date-fns/setMonth';
 
 /** A calendar date in the reader's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;

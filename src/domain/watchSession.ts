@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { number, object, string, type InferType } from 'yup';
 
 import { MAX_PAGE_COUNT } from './book';

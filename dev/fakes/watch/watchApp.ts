@@ -1,4 +1,4 @@
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import { toLocalDate } from '@/domain/localDate';
 import type { WatchPayload } from '@/domain/watchSession';

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow justify-center rounded-control px-1.5 py-1',
+                'grow justify-center rounded-control px-0.5 py-1',
                 isSelected && 'bg-brand',
               )}
             >

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { emitAppState, renderApp, restartApp } from '@tests/renderApp';
 import { createTestServices, TEST_NOW } from '@tests/testContext';

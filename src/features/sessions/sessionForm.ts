@@ -1,4 +1,4 @@
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 
 import type { Book } from '@/domain/book';
 import { exceedsPageCount } from '@/domain/bookProgress';

@@ -1,4 +1,6 @@
-import { addDays, eachWeekOfInterval, type Day } from 'date-fns';
+import type { Day } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 
 import { parseLocalDate, toLocalDate, type DateRange, type LocalDate } from '@/domain/localDate';
 import { DAYS_PER_WEEK } from '@/domain/stats';

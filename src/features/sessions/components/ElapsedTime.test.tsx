@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import { Text } from '@/components/Text';
 import { pressControl } from '@tests/renderApp';

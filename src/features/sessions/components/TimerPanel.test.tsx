@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { createStores } from '@/stores/stores';
 import { BOOK_ID, readJournal } from '@tests/bookContext';
