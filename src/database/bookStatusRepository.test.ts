@@ -1,5 +1,5 @@
 import type { BookStatus } from '@/domain/book';
-import { buildBook, buildBooks } from '@tests/builders';
+import { buildBook, buildBooks, buildSession } from '@tests/builders';
 import { expectAtomicWrite } from '@tests/faultInjection';
 import { createTestContext, type TestContext } from '@tests/testContext';
 
@@ -86,6 +86,35 @@ describe('changeBookStatus', () => {
     await setStatus(context, bookIds, 'finished');
 
     expect(keywords).toEqual(['begin', 'select', 'update', 'commit']);
+  });
+});
+
+describe('changeBookStatus from Finished to Reading', () => {
+  function createSessionContext(endPage: number, localDate: string) {
+    return createTestContext({
+      books: [FINISHED_BOOK],
+      sessions: [buildSession({ bookId: 'finished', endPage, localDate })],
+    });
+  }
+
+  it('restores currentPage from the sessions', async () => {
+    const context = await createSessionContext(134, '2025-01-20');
+
+    await setStatus(context, ['finished'], 'reading');
+
+    expect(await getBook(context.database, 'finished')).toMatchObject({ currentPage: 134 });
+  });
+
+  it.each([
+    ['before startedAt', 134, '2024-01-20'],
+    ['beyond pageCount', 320, '2025-01-20'],
+    ['without pages', 0, '2025-01-20'],
+  ])('ignores a session %s', async (_, endPage, localDate) => {
+    const context = await createSessionContext(endPage, localDate);
+
+    await setStatus(context, ['finished'], 'reading');
+
+    expect(await getBook(context.database, 'finished')).toMatchObject({ currentPage: 300 });
   });
 });
 

@@ -8,6 +8,7 @@ import { applyChangeTimestamps } from './bookRepository';
 import { BOOK_COLUMNS, toBook } from './bookRows';
 import { insertRows, selectValues } from './bulkSql';
 import type { Database, DatabaseTransaction, WriteContext } from './schema';
+import { getMaxEndPages } from './sessionReads';
 
 /** The columns that a status change writes. None of them is in the search index. */
 const STATUS_COLUMNS: (keyof Book)[] = [
@@ -80,21 +81,29 @@ export function changeBookStatus(
   const now = clock.getNow();
   const today = toLocalDate(now);
 
-  function isReread(book: Book): boolean {
-    return shouldKeepFinishedRead && book.status === 'finished' && status === 'reading';
+  function isReopened(book: Book): boolean {
+    return book.status === 'finished' && status === 'reading';
   }
 
-  function changeBook(storedBook: Book): Book {
+  function isReread(book: Book): boolean {
+    return shouldKeepFinishedRead && isReopened(book);
+  }
+
+  function changeBook(storedBook: Book, currentPage = storedBook.currentPage): Book {
     const changedBook = isReread(storedBook)
       ? applyReread(storedBook, today)
-      : applyStatusChange(storedBook, status, today);
+      : applyStatusChange({ ...storedBook, currentPage }, status, today);
     return applyChangeTimestamps({ storedBook, changedBook }, now);
   }
 
   return database.transaction().execute(async (transaction) => {
     const books = await listBooksWithOtherStatus(transaction, bookIds, status);
     const pastReads = books.filter(isReread).map((book) => toPastRead(book, ids.createId()));
+    // Finished overwrites `currentPage`, so a book finished by mistake takes it from its sessions.
+    const reopenedBookIds = books.filter(isReopened).map(({ id }) => id);
+    const restoredPages = await getMaxEndPages(transaction, reopenedBookIds);
+    const changedBooks = books.map((book) => changeBook(book, restoredPages.get(book.id)));
     await insertRows(transaction, 'pastReads', pastReads);
-    await writeStatusColumns(transaction, books.map(changeBook));
+    await writeStatusColumns(transaction, changedBooks);
   });
 }

@@ -1,8 +1,9 @@
 import type { PastRead } from '@/domain/book';
+import type { LocalDate } from '@/domain/localDate';
 
 import type { Database, WriteContext } from './schema';
 
-/** Returns the book's past reads, latest first. */
+/** Returns the book's past reads, latest first and undated last. */
 export function listPastReads(database: Database, bookId: string): Promise<PastRead[]> {
   return database
     .selectFrom('pastReads')
@@ -10,6 +11,15 @@ export function listPastReads(database: Database, bookId: string): Promise<PastR
     .where('bookId', '=', bookId)
     .orderBy('finishedAt', 'desc')
     .execute();
+}
+
+/** Returns the latest `finishedAt` among the book's past reads. */
+export async function findPastReadEndDate(
+  database: Database,
+  bookId: string,
+): Promise<LocalDate | null> {
+  const [latestRead] = await listPastReads(database, bookId);
+  return latestRead?.finishedAt ?? null;
 }
 
 export async function updatePastRead(

@@ -1,7 +1,10 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
+import type { Book } from '@/domain/book';
 import type { JournalEntry } from '@/domain/session';
+import type { OtherSessionsSummary } from '@/domain/sessionCorrection';
 
+import { selectValues } from './bulkSql';
 import type { Database, Schema } from './schema';
 
 /** The number of latest timed sessions that determine the reader's pace. */
@@ -36,7 +39,7 @@ export async function findJournalEntry(
   return entry ?? null;
 }
 
-async function averageMinutesPerPage(
+async function getAverageMinutesPerPage(
   database: Database,
   sessions: SelectQueryBuilder<Schema, 'sessions', object>,
 ): Promise<number | null> {
@@ -59,6 +62,45 @@ export async function findMinutesPerPage(
   bookId: string,
 ): Promise<number | null> {
   const sessions = database.selectFrom('sessions');
-  const bookPace = await averageMinutesPerPage(database, sessions.where('bookId', '=', bookId));
-  return bookPace ?? averageMinutesPerPage(database, sessions);
+  const bookPace = await getAverageMinutesPerPage(database, sessions.where('bookId', '=', bookId));
+  return bookPace ?? getAverageMinutesPerPage(database, sessions);
+}
+
+/** Summarises the sessions in the current read of `book`, except `sessionId`. */
+export function summariseOtherSessions(
+  database: Database,
+  book: Book,
+  sessionId: string,
+): Promise<OtherSessionsSummary> {
+  return database
+    .selectFrom('sessions')
+    .select([
+      sql<number>`coalesce(
+        max(endPage) filter (where endPage > startPage and endPage <= ${book.currentPage}), 0
+      )`.as('maxEndPage'),
+      sql<string | null>`min(localDate)`.as('minLocalDate'),
+    ])
+    .where('bookId', '=', book.id)
+    .where('id', '<>', sessionId)
+    .where('localDate', '>=', book.startedAt ?? '')
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns, by book id, the highest `endPage` within `pageCount` in each book's current read. */
+export async function getMaxEndPages(
+  database: Database,
+  bookIds: string[],
+): Promise<Map<string, number>> {
+  if (bookIds.length === 0) return new Map();
+  const rows = await database
+    .selectFrom('books')
+    .innerJoin('sessions', 'sessions.bookId', 'books.id')
+    .select(({ fn }) => ['books.id', fn.max('endPage').as('maxEndPage')])
+    .where('books.id', 'in', selectValues(bookIds))
+    .where('localDate', '>=', sql<string>`coalesce(books.startedAt, '')`)
+    .whereRef('endPage', '>', 'startPage')
+    .whereRef('endPage', '<=', 'pageCount')
+    .groupBy('books.id')
+    .execute();
+  return new Map(rows.map(({ id, maxEndPage }) => [id, maxEndPage]));
 }

@@ -1,6 +1,6 @@
 import type { SessionDraft } from '@/domain/session';
 import { BOOK_ID, createBookContext, readBook } from '@tests/bookContext';
-import { buildDiaryEntry, buildSession } from '@tests/builders';
+import { buildDiaryEntry, buildPastRead, buildSession } from '@tests/builders';
 import { expectAtomicWrite } from '@tests/faultInjection';
 
 import { countRows } from './rowCounts';
@@ -54,6 +54,20 @@ describe('createSession', () => {
     expect(book.currentPage).toBe(120);
   });
 
+  it('keeps the currentPage of a re-read for a session in the latest past read', async () => {
+    const pastReads = [null, '2026-06-14', '2024-03-20'].map((finishedAt) =>
+      buildPastRead({ bookId: BOOK_ID, finishedAt }),
+    );
+    const context = await createBookContext(
+      { currentPage: 10, startedAt: '2026-06-15' },
+      { pastReads },
+    );
+
+    const book = await createSession(context, BOOK_ID, buildDraft(80));
+
+    expect(book.currentPage).toBe(10);
+  });
+
   it('rejects an endPage beyond pageCount', async () => {
     const context = await createBookContext({ pageCount: 300 });
 
@@ -93,6 +107,29 @@ describe('updateSession', () => {
     const book = await updateSession(context, 'target', buildDraft(120));
 
     expect(book.currentPage).toBe(120);
+  });
+
+  it('moves startedAt forward only to the date of another session', async () => {
+    const sessions = [
+      buildTargetSession(80, '2026-05-14'),
+      buildSession({ bookId: BOOK_ID, localDate: '2026-06-12' }),
+    ];
+    const context = await createBookContext({ startedAt: '2026-05-14' }, { sessions });
+
+    const book = await updateSession(context, 'target', buildDraft(80));
+
+    expect(book.startedAt).toBe('2026-06-12');
+  });
+
+  it('accepts an unchanged endPage beyond a lowered pageCount', async () => {
+    const context = await createBookContext(
+      { currentPage: 200, pageCount: 200 },
+      { sessions: [buildTargetSession(210)] },
+    );
+
+    const book = await updateSession(context, 'target', buildDraft(210, { diary: DIARY }));
+
+    expect(book).toMatchObject({ currentPage: 200, pageCount: 200 });
   });
 
   it('re-indexes the diary text', async () => {

@@ -3,13 +3,16 @@ import { sql } from 'kysely';
 import type { Book } from '@/domain/book';
 import { applyPageCount } from '@/domain/bookProgress';
 import type { DiaryEntry, DiaryFields, Session, SessionDraft } from '@/domain/session';
-import { applyEndPageCorrection, applySession } from '@/domain/sessionRules';
+import { applySessionCorrection } from '@/domain/sessionCorrection';
+import { applySession, type SessionProgress } from '@/domain/sessionRules';
 
 import { getBook } from './bookReads';
 import { writeBookChange } from './bookRepository';
 import { getNextRowId, insertRows } from './bulkSql';
+import { findPastReadEndDate } from './pastReadRepository';
 import type { DatabaseTransaction, WriteContext } from './schema';
 import { insertSearchEntries } from './searchIndex';
+import { summariseOtherSessions } from './sessionReads';
 
 /** Inserts and indexes `entries`. */
 export async function insertDiaryEntries(
@@ -29,7 +32,11 @@ export async function recordSession(
   now: Date,
 ): Promise<Book> {
   const storedBook = await getBook(transaction, session.bookId);
-  const changedBook = { ...applySession(storedBook, session), progressAt: now.toISOString() };
+  const pastReadEndDate = await findPastReadEndDate(transaction, session.bookId);
+  const changedBook = {
+    ...applySession(storedBook, session, pastReadEndDate),
+    progressAt: now.toISOString(),
+  };
   await transaction.insertInto('sessions').values(session).execute();
   return writeBookChange(transaction, { storedBook, changedBook }, now);
 }
@@ -66,7 +73,7 @@ export function updateSession(
       transaction,
       {
         storedSession: await getSession(transaction, sessionId),
-        endPage: fields.endPage,
+        correctedSession: fields,
         correctedPageCount,
       },
       clock.getNow(),
@@ -81,9 +88,10 @@ export function updateSession(
 export function deleteSession({ database, clock }: WriteContext, sessionId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const storedSession = await getSession(transaction, sessionId);
+    const correctedSession = { ...storedSession, endPage: storedSession.startPage };
     await correctBookProgress(
       transaction,
-      { storedSession, endPage: storedSession.startPage, correctedPageCount: null },
+      { storedSession, correctedSession, correctedPageCount: null },
       clock.getNow(),
     );
     await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
@@ -109,29 +117,21 @@ async function replaceDiaryEntry(
 
 interface ProgressCorrection {
   storedSession: Session;
-  endPage: number;
+  correctedSession: SessionProgress;
   correctedPageCount: number | null;
 }
 
 async function correctBookProgress(
   transaction: DatabaseTransaction,
-  { storedSession, endPage, correctedPageCount }: ProgressCorrection,
+  { storedSession, correctedSession, correctedPageCount }: ProgressCorrection,
   now: Date,
 ): Promise<Book> {
   const storedBook = await getBook(transaction, storedSession.bookId);
-  const { otherSessionsEndPage } = await transaction
-    .selectFrom('sessions')
-    .select(sql<number>`coalesce(max(endPage), 0)`.as('otherSessionsEndPage'))
-    .where('bookId', '=', storedBook.id)
-    .where('id', '<>', storedSession.id)
-    .where('localDate', '>=', storedBook.startedAt ?? '')
-    .where('endPage', '<=', storedBook.currentPage)
-    .whereRef('endPage', '>', 'startPage')
-    .executeTakeFirstOrThrow();
-  const changedBook = applyEndPageCorrection(applyPageCount(storedBook, correctedPageCount), {
+  const changedBook = applySessionCorrection(applyPageCount(storedBook, correctedPageCount), {
     storedSession,
-    endPage,
-    otherSessionsEndPage,
+    correctedSession,
+    otherSessions: await summariseOtherSessions(transaction, storedBook, storedSession.id),
+    pastReadEndDate: await findPastReadEndDate(transaction, storedBook.id),
   });
   return writeBookChange(transaction, { storedBook, changedBook }, now);
 }

@@ -1,43 +1,42 @@
 import { buildBook } from '@tests/builders';
 
-import type { Book } from './book';
-import { applyEndPageCorrection, shouldOfferFinish } from './sessionRules';
+import { applySession, shouldOfferFinish } from './sessionRules';
 
-describe('applyEndPageCorrection', () => {
-  function getCorrectedPage(bookFields: Partial<Book>, endPages: { from: number; to: number }) {
-    return applyEndPageCorrection(buildBook({ status: 'reading', ...bookFields }), {
-      storedSession: { endPage: endPages.from, localDate: '2026-06-10' },
-      endPage: endPages.to,
-      otherSessionsEndPage: 0,
-    }).currentPage;
-  }
+describe('applySession', () => {
+  const SESSION = { endPage: 80, localDate: '2026-06-10' };
 
-  it('follows the session that set currentPage', () => {
-    expect(getCorrectedPage({ currentPage: 210 }, { from: 210, to: 120 })).toBe(120);
+  it('moves startedAt back to an earlier session', () => {
+    const book = buildBook({ status: 'reading', startedAt: '2026-06-15' });
+
+    expect(applySession(book, SESSION, null).startedAt).toBe('2026-06-10');
   });
 
-  it('keeps a currentPage that has advanced since the session', () => {
-    expect(getCorrectedPage({ currentPage: 250 }, { from: 210, to: 120 })).toBe(250);
+  it('keeps an empty startedAt', () => {
+    const book = buildBook({ status: 'finished', startedAt: null });
+
+    expect(applySession(book, SESSION, null).startedAt).toBeNull();
   });
 
-  it('keeps a currentPage that was set back since the session', () => {
-    expect(getCorrectedPage({ currentPage: 20 }, { from: 210, to: 120 })).toBe(20);
+  it('keeps a re-read unchanged for a session in a past read', () => {
+    const book = buildBook({ status: 'reading', startedAt: '2026-06-15', currentPage: 20 });
+
+    expect(applySession(book, SESSION, '2026-06-12')).toEqual(book);
   });
 
-  it('advances currentPage to a higher endPage', () => {
-    expect(getCorrectedPage({ currentPage: 130 }, { from: 120, to: 210 })).toBe(210);
+  it('advances a re-read that started on the end date of the past read', () => {
+    const book = buildBook({ status: 'reading', startedAt: '2026-06-10' });
+
+    expect(applySession(book, SESSION, '2026-06-10').currentPage).toBe(80);
   });
 
-  it('ignores a session from an earlier read', () => {
-    expect(
-      getCorrectedPage({ currentPage: 130, startedAt: '2026-06-11' }, { from: 120, to: 210 }),
-    ).toBe(130);
-  });
+  it.each([
+    ['2026-06-09', 'reading'],
+    ['2026-06-10', 'dnf'],
+    [null, 'dnf'],
+  ])('gives a book with dnfAt %s the status %s', (dnfAt, expectedStatus) => {
+    const book = buildBook({ status: 'dnf', dnfAt });
 
-  it('keeps a finished book on its last page', () => {
-    expect(getCorrectedPage({ currentPage: 300, status: 'finished' }, { from: 300, to: 120 })).toBe(
-      300,
-    );
+    expect(applySession(book, SESSION, null).status).toBe(expectedStatus);
   });
 });
 
