@@ -25,7 +25,7 @@ export interface TourContext {
 }
 
 /** Visits each screen and state of a feature. It is the default export of a `*.tour.ts` file. */
-export type Tour = (context: TourContext) => Promise<void>;
+type Tour = (context: TourContext) => Promise<void>;
 
 const TOUR_SUFFIX = '.tour.ts';
 

@@ -8,7 +8,7 @@ export const RATING_STEP = 0.5;
 
 export type BookStatus = (typeof BOOK_STATUSES)[number];
 export type BookFormat = (typeof BOOK_FORMATS)[number];
-export type BookSource = 'manual' | 'catalogue' | 'import';
+type BookSource = 'manual' | 'catalogue' | 'import';
 
 /** The fields of a book that a form, an import or a domain rule sets. */
 export interface BookFields {

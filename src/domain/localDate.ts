@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isValid } from 'date-fns/isValid';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -29,10 +28,6 @@ export function isLocalDate(text: string): boolean {
 
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
-}
-
-export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
 }
 
 export function getLocalYear(localDate: LocalDate): number {

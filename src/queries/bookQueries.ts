@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findBook, findCurrentBook } from '@/database/bookReads';
+import { findBook } from '@/database/bookReads';
 import { getLibraryTotals, type LibraryTotals } from '@/database/rowCounts';
 import type { Book } from '@/domain/book';
 
@@ -8,10 +8,6 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useBookQuery(bookId: string): UseQueryResult<Book | null> {
   return useDatabaseQuery(['book', bookId], (database) => findBook(database, bookId));
-}
-
-export function useCurrentBookQuery(): UseQueryResult<Book | null> {
-  return useDatabaseQuery(['currentBook'], findCurrentBook);
 }
 
 export function useLibraryTotalsQuery(): UseQueryResult<LibraryTotals> {
