@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogProvider } from '@/components/overlays/DialogProvider';
+import { LayerStackProvider } from '@/components/overlays/LayerStack';
 import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { DatabaseProvider } from '@/features/recovery/components/DatabaseProvider';
 import { ErrorBoundary } from '@/features/recovery/components/ErrorBoundary';
@@ -44,11 +45,13 @@ function InterfaceProviders({ children }: { children: ReactNode }): ReactNode {
         <KeyboardProvider>
           <LocalizationProvider>
             <AppTheme>
-              <ErrorBoundary>
+              <LayerStackProvider>
                 <ToastProvider>
-                  <DialogProvider>{children}</DialogProvider>
+                  <ErrorBoundary>
+                    <DialogProvider>{children}</DialogProvider>
+                  </ErrorBoundary>
                 </ToastProvider>
-              </ErrorBoundary>
+              </LayerStackProvider>
             </AppTheme>
           </LocalizationProvider>
         </KeyboardProvider>

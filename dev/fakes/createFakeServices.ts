@@ -12,6 +12,7 @@ import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './pickers';
 import { createFakeScanner } from './scanner';
+import { createFakeScreenReader } from './screenReader';
 import { createFakePrinting, createFakeSharing } from './sharing';
 import { createFakeClock, createSequentialIds } from './system';
 import { createFakeTextSize } from './textSize';
@@ -39,6 +40,7 @@ export function createFakeServices(files: MemoryFiles = createMemoryFiles()) {
     photoPicker: createFakePhotoPicker(files),
     printing: createFakePrinting(files),
     scanner: createFakeScanner(),
+    screenReader: createFakeScreenReader(),
     sharing: createFakeSharing(files),
     textSize: createFakeTextSize(),
     viewCapture: createFakeViewCapture(files),

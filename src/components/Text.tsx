@@ -1,6 +1,10 @@
 import { clsx } from 'clsx';
-import { Children, isValidElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, isValidElement, type ReactNode, type Ref } from 'react';
+import {
+  Text as NativeText,
+  type HostInstance,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { getFontStyle, needsSystemFont } from '@/themes/fontStyles';
 import textVariants from '@/themes/textVariants.json';
@@ -26,6 +30,7 @@ const VARIANT_STYLES: Record<TextVariant, { size: string; leading: string; font:
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<HostInstance>;
   variant?: TextVariant;
   color?: ColorToken;
   font?: FontRole;

@@ -41,20 +41,20 @@ function selectMatchingBooks(
   return query;
 }
 
-export interface LibraryPageRequest extends LibraryFilter {
+export interface LibraryBooksRequest extends LibraryFilter {
   sort: LibrarySort;
-  pageIndex: number;
+  limit: number;
 }
 
-export async function listLibraryPage(
+/** Returns the first `limit` matching books in `sort` order. */
+export async function listLibraryBooks(
   database: Database,
-  { sort, pageIndex, ...filter }: LibraryPageRequest,
+  { sort, limit, ...filter }: LibraryBooksRequest,
 ): Promise<LibraryBook[]> {
   const rows = await selectMatchingBooks(database, filter)
     .select(['id', 'title', 'authors', 'coverPath', 'status', 'currentPage', 'pageCount', 'rating'])
     .orderBy(SORT_ORDERS[sort])
-    .limit(LIBRARY_PAGE_SIZE)
-    .offset(pageIndex * LIBRARY_PAGE_SIZE)
+    .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, authors: parseStringArray(row.authors) }));
 }

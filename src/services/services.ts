@@ -5,6 +5,7 @@ import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 import type { DatePickerService, DocumentPicker, PhotoPicker } from './pickers';
 import type { ScannerService } from './scanner';
+import type { ScreenReaderService } from './screenReader';
 import type { PrintService, SharingService } from './sharing';
 import type { KeyValueStorage, SqlService } from './storage';
 import type { Clock, ConnectivityService, IdGenerator, TextSizeService } from './system';
@@ -29,6 +30,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   printing: PrintService;
   scanner: ScannerService;
+  screenReader: ScreenReaderService;
   sharing: SharingService;
   sql: SqlService;
   textSize: TextSizeService;

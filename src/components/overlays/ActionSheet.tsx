@@ -8,6 +8,7 @@ import { Sheet } from './Sheet';
 
 export interface SheetAction {
   label: string;
+  description?: string;
   icon: IconData;
   isDestructive?: boolean;
   onPress(): void;

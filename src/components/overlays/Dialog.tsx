@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonVariant } from '@/components/controls/Button';
@@ -23,9 +23,10 @@ export interface DialogProps extends DialogText {
 export function Dialog({ title, message, cancelLabel, buttons, onCancel }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const titleRef = useRef<HostInstance>(null);
 
   return (
-    <Overlay label={title} position="center" onClose={onCancel}>
+    <Overlay label={title} titleRef={titleRef} position="center" onClose={onCancel}>
       <View
         className="mx-6 shrink rounded-tabBar border border-divider bg-card"
         style={{ marginBottom: insets.bottom + 24 }}
@@ -36,7 +37,7 @@ export function Dialog({ title, message, cancelLabel, buttons, onCancel }: Dialo
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
         >
-          <Text role="heading" variant="heading" align="center" className="mt-1">
+          <Text ref={titleRef} role="heading" variant="heading" align="center" className="mt-1">
             {title}
           </Text>
           {message !== undefined && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope, useTheme } from '@/themes/ThemeScope';
 
+import type { ViewRef } from './layer';
+import { OverlayLayer } from './LayerStack';
 import { OverlayWindow } from './OverlayWindow';
+import { ToastOutlet } from './ToastProvider';
 import { useEntryProgress } from './useEntryProgress';
 
 const ENTRY_DISTANCE = { bottom: 160, center: 16 };
@@ -14,17 +17,19 @@ const TOP_MARGIN = 24;
 
 interface OverlayProps {
   label: string;
+  /** The heading that gets the screen reader's focus when the overlay opens. */
+  titleRef: ViewRef;
   position: 'bottom' | 'center';
   onClose(): void;
   children: ReactNode;
 }
 
 /** A modal layer with a scrim. It is open while it is mounted. */
-export function Overlay({ label, position, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, titleRef, position, onClose, children }: OverlayProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  // Runs before the children mount, so that it does not blur an input that they focus.
-  useState(() => Keyboard.dismiss());
+  // A layout effect runs before an `autoFocus` input among the children reports its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const progress = useEntryProgress();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -34,28 +39,36 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
   }));
 
   return (
-    <OverlayWindow label={label} onClose={onClose}>
-      <ThemeScope theme={theme}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{
-            flex: 1,
-            justifyContent: position === 'bottom' ? 'flex-end' : 'center',
-            paddingTop: insets.top + TOP_MARGIN,
-          }}
-        >
-          <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
-            <View
-              className="flex-1 bg-scrim"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-          </Animated.View>
-          <Animated.View onAccessibilityEscape={onClose} style={[{ flexShrink: 1 }, contentStyle]}>
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </ThemeScope>
-    </OverlayWindow>
+    <OverlayLayer initialFocusRef={titleRef}>
+      <OverlayWindow label={label} onClose={onClose}>
+        <ThemeScope theme={theme}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard may cover the bottom safe area, which the children pad.
+            keyboardVerticalOffset={-insets.bottom}
+            style={{
+              flex: 1,
+              justifyContent: position === 'bottom' ? 'flex-end' : 'center',
+              paddingTop: insets.top + TOP_MARGIN,
+            }}
+          >
+            <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
+              <View
+                className="flex-1 bg-scrim"
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={onClose}
+              />
+            </Animated.View>
+            <Animated.View
+              onAccessibilityEscape={onClose}
+              style={[{ flexShrink: 1 }, contentStyle]}
+            >
+              {children}
+            </Animated.View>
+          </KeyboardAvoidingView>
+          <ToastOutlet />
+        </ThemeScope>
+      </OverlayWindow>
+    </OverlayLayer>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 export interface OverlayWindowProps {
@@ -9,15 +9,18 @@ export interface OverlayWindowProps {
 }
 
 export function OverlayWindow({ label, onClose, children }: OverlayWindowProps): ReactNode {
+  // Android opens no keyboard for an input that takes the focus before its window is shown.
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
-      {children}
+      {isShown && children}
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
+import { useServices } from '@/services/ServicesContext';
 
+import { useIsTopLayer } from './LayerStack';
 import { Toast, type ToastProps } from './Toast';
 
 const SUCCESS_DURATION_MS = 2500;
@@ -19,7 +20,17 @@ const [ToastContext, useToast] = createRequiredContext<ToastApi>('ToastContext')
 
 export { useToast };
 
+const ActiveToastContext = createContext<ToastProps | null>(null);
+
+/** Each layer is a separate window, so each has an outlet. The top one displays the toast. */
+export function ToastOutlet(): ReactNode {
+  const toast = use(ActiveToastContext);
+  const isTopLayer = useIsTopLayer();
+  return toast && isTopLayer && <Toast key={toast.message} {...toast} />;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const { screenReader } = useServices();
   const [toast, setToast] = useState<ToastProps | null>(null);
 
   useEffect(() => {
@@ -34,7 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const api = useMemo((): ToastApi => {
     function showToast({ message, isError }: ToastProps): void {
       setToast({ message, isError });
-      AccessibilityInfo.announceForAccessibility(message);
+      screenReader.announceWithPriority(message);
       void notificationAsync(
         isError ? NotificationFeedbackType.Error : NotificationFeedbackType.Success,
       );
@@ -43,12 +54,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       showSuccess: (message) => showToast({ message, isError: false }),
       showError: (message) => showToast({ message, isError: true }),
     };
-  }, []);
+  }, [screenReader]);
 
   return (
     <ToastContext value={api}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      <ActiveToastContext value={toast}>
+        {children}
+        <ToastOutlet />
+      </ActiveToastContext>
     </ToastContext>
   );
 }

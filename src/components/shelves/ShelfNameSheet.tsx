@@ -52,7 +52,6 @@ export function ShelfNameSheet({
   const {
     control,
     handleSubmit,
-    setError,
     formState: { isDirty },
   } = useForm<ShelfNameValues>({
     defaultValues: { name: initialName },
@@ -64,7 +63,7 @@ export function ShelfNameSheet({
       await onSubmit(name);
       onClose();
     } catch {
-      setError('name', { message: t('errors.writeFailed') });
+      // The mutation shows the error toast, and the name stays for a retry.
     }
   }
 

@@ -167,7 +167,7 @@ describe('the current book card', () => {
 describe('a failed Library read', () => {
   it.each([
     ['counts', /group by "status"/],
-    ['books', /offset/],
+    ['books', /order by createdAt desc/],
   ])('of the %s can be retried', async (_name, statementPattern) => {
     const context = await createTestContext(LIBRARY);
     failStatements(context, statementPattern);

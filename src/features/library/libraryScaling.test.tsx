@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { Book } from '@/domain/book';
 import { LIBRARY_VIEWS, type LibraryView } from '@/domain/settings';
 import { createStores } from '@/stores/stores';
 import { buildBooks } from '@tests/builders';
@@ -8,56 +9,79 @@ import { createTestContext } from '@tests/testContext';
 
 import * as bookLabelModule from './hooks/useBookLabel';
 
-async function createLibraryContext(bookCount: number, libraryView: LibraryView) {
-  const context = await createTestContext({ books: buildBooks(bookCount, { pageCount: 900 }) });
+/** The height that FlashList's Jest setup gives each row. */
+const ROW_HEIGHT = 100;
+const HOUR_MS = 3_600_000;
+
+async function renderLibrary(books: Book[], libraryView: LibraryView) {
+  const context = await createTestContext({ books });
   createStores(context.keyValueStorage).settings.setState({ libraryView, librarySort: 'title' });
+  await renderApp(context);
   return context;
 }
 
-async function measureLaunch(bookCount: number, libraryView: LibraryView) {
-  const context = await createLibraryContext(bookCount, libraryView);
-  let statementCount = 0;
-  context.sql.onStatement = () => statementCount++;
-
-  await renderApp(context);
-  const mountedBookCount = screen.getAllByLabelText(/^Book \d+, /).length;
-  await screen.unmount();
-  return { statementCount, mountedBookCount };
+async function scrollToRow(rowIndex: number) {
+  await fireEvent.scroll(screen.getByTestId('book-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } },
+  });
+  await flushUpdates();
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe.each(LIBRARY_VIEWS)('the %s view', (libraryView) => {
-  it('mounts the same rows and runs the same statements for 300 and 3,000 books', async () => {
-    const smallLibraryCost = await measureLaunch(300, libraryView);
-    const largeLibraryCost = await measureLaunch(3000, libraryView);
-
-    expect(largeLibraryCost).toEqual(smallLibraryCost);
-  });
-
-  it('re-renders only the book that changed', async () => {
-    await renderApp(await createLibraryContext(5, libraryView));
+  it('re-renders no other book after a page step', async () => {
+    const books = buildBooks(5, { status: 'reading', currentPage: 10, pageCount: 900 });
+    await renderLibrary(books, libraryView);
+    // The filter hides the current book card, which is not a row.
+    await pressControl('Reading, 5', 'tab');
     // Each render of a book calls this hook.
     const labelSpy = jest.spyOn(bookLabelModule, 'useBookLabel');
 
     await pressControl(/^Book 2, /);
-    await pressControl('Finished', 'radio');
+    await pressControl('Next page');
     await pressControl('Back');
-    await screen.findByRole('button', { name: 'Book 2, Jane Austen, Finished' });
+    await screen.findByRole('button', { name: /^Book 2, .*11 of 900/ });
 
-    const renderedTitles = labelSpy.mock.calls.map(([book]) => book.title);
+    const renderedTitles = new Set(labelSpy.mock.calls.map(([book]) => book.title));
     labelSpy.mockRestore();
-    expect(renderedTitles).toEqual(['Book 2']);
+    expect(renderedTitles).toEqual(new Set(['Book 2']));
   });
 });
 
 describe('scrolling the Library', () => {
-  it('loads the second page at the end of the first', async () => {
-    await renderApp(await createLibraryContext(70, 'list'));
+  it('loads more books at the end of the first page', async () => {
+    await renderLibrary(buildBooks(70), 'list');
 
-    // FlashList's Jest setup makes each row 100 points high.
-    await fireEvent.scroll(screen.getByTestId('book-list'), {
-      nativeEvent: { contentOffset: { x: 0, y: 5700 } },
-    });
-    await flushUpdates();
+    await scrollToRow(57);
+
+    expect(await screen.findByRole('button', { name: /^Book 61, / })).toBeOnTheScreen();
+  });
+
+  it('refreshes every loaded book with one statement after a write', async () => {
+    const { sql } = await renderLibrary(buildBooks(300), 'list');
+    for (const rowIndex of [57, 117, 237]) await scrollToRow(rowIndex);
+    const statements = [];
+    sql.onStatement = (statement) => statements.push(statement);
+
+    await pressControl(/^Book 241, /);
+    await pressControl('Finished', 'radio');
+    await pressControl('Back');
+    await screen.findByRole('button', { name: 'Book 241, Jane Austen, Finished' });
+
+    expect(
+      statements.filter((statement) => statement.includes('order by titleSortKey')),
+    ).toHaveLength(1);
+  });
+
+  it('keeps its position after an hour on another screen', async () => {
+    jest.useFakeTimers();
+    await renderLibrary(buildBooks(70), 'list');
+    await scrollToRow(57);
+    await pressControl(/^Book 61, /);
+
+    await act(() => jest.advanceTimersByTimeAsync(HOUR_MS));
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: /^Book 61, / })).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildBook, buildBooks, buildDiaryEntry, buildSession } from '@tests/builders';
 import { fillField, pressControl, renderApp, restartApp } from '@tests/renderApp';
@@ -19,6 +20,29 @@ describe('Search', () => {
     await fillField(FIELD_LABEL, 'zeppelin');
 
     expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeOnTheScreen();
+  });
+
+  it('announces the number of matches', async () => {
+    await renderApp(await createTestContext({ books: buildBooks(6) }), 'search');
+
+    await fillField(FIELD_LABEL, 'book');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Books\W+6$/),
+    );
+  });
+
+  it('replaces stale results with a retry when their refresh fails', async () => {
+    const context = await createTestContext({ books: buildBooks(1) });
+    await renderApp(context, 'search');
+    await fillField(FIELD_LABEL, 'book');
+    await pressControl(/^Book 1,/);
+    await pressControl('Finished', 'radio');
+    failStatements(context, /bookSearch/);
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   it('lists further results after "Show more"', async () => {

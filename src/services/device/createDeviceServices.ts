@@ -11,6 +11,7 @@ import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
 import { createDeviceDocumentPicker, createDevicePhotoPicker } from './pickers';
 import { deviceScanner } from './scanner';
+import { deviceScreenReader } from './screenReader';
 import { devicePrinting, deviceSharing } from './sharing';
 import { createDataDirectory, createDeviceKeyValueStorage, createDeviceSql } from './storage';
 import { deviceClock, deviceConnectivity, deviceIds, deviceTextSize } from './system';
@@ -39,6 +40,7 @@ export function createDeviceServices(directoryName: string): Services {
     photoPicker: createDevicePhotoPicker(temporaryDirectory),
     printing: devicePrinting,
     scanner: deviceScanner,
+    screenReader: deviceScreenReader,
     sharing: deviceSharing,
     sql: createDeviceSql(dataDirectory),
     textSize: deviceTextSize,

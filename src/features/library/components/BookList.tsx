@@ -9,7 +9,7 @@ import type { LibraryBook, LibraryFilter } from '@/domain/library';
 import { useSetting } from '@/stores/useSetting';
 import { useFontScale } from '@/themes/useFontScale';
 
-import { useLibraryBooksQuery } from '../hooks/libraryQueries';
+import { useLibraryBooks } from '../hooks/libraryQueries';
 import type { BookSelection } from '../hooks/useBookSelection';
 import { groupBooksIntoRows } from '../libraryLayout';
 
@@ -32,7 +32,7 @@ export function BookList({ filter, selection, header, emptyState }: BookListProp
   const fontScale = useFontScale();
   const paddingBottom = useAddBookButtonInset();
 
-  const booksQuery = useLibraryBooksQuery(filter, sort);
+  const { booksQuery, loadMoreBooks } = useLibraryBooks(filter, sort);
   const rows = useMemo(
     () => groupBooksIntoRows(booksQuery.data ?? [], view, { width, fontScale }),
     [booksQuery.data, view, width, fontScale],
@@ -48,10 +48,6 @@ export function BookList({ filter, selection, header, emptyState }: BookListProp
     (bookId: string) => navigation.navigate('BookDetail', { bookId }),
     [navigation],
   );
-
-  function loadNextPage(): void {
-    if (booksQuery.hasNextPage) void booksQuery.fetchNextPage({ cancelRefetch: false });
-  }
 
   function renderRow({ item: books }: { item: LibraryBook[] }): ReactElement {
     const items = books.map((book) => ({
@@ -77,7 +73,7 @@ export function BookList({ filter, selection, header, emptyState }: BookListProp
           {booksQuery.isSuccess && emptyState}
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={loadMoreBooks}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}

@@ -1,22 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   getLibraryOverview,
   LIBRARY_PAGE_SIZE,
-  listLibraryPage,
+  listLibraryBooks,
   type LibraryOverview,
 } from '@/database/libraryReads';
 import type { LibraryBook, LibraryFilter } from '@/domain/library';
 import type { LibrarySort } from '@/domain/settings';
-import { useDatabase } from '@/queries/DatabaseContext';
-import { DATABASE_KEY } from '@/queries/queryClient';
 import { useDatabaseQuery } from '@/queries/useDatabaseQuery';
 
 export function useLibraryOverviewQuery(shelfId?: string): UseQueryResult<LibraryOverview> {
@@ -27,26 +19,31 @@ export function useLibraryOverviewQuery(shelfId?: string): UseQueryResult<Librar
   );
 }
 
-function flattenPages({ pages }: InfiniteData<LibraryBook[], number>): LibraryBook[] {
-  return pages.flat();
+interface LibraryBooks {
+  booksQuery: UseQueryResult<LibraryBook[]>;
+  loadMoreBooks(): void;
 }
 
-export function useLibraryBooksQuery(
-  filter: LibraryFilter,
-  sort: LibrarySort,
-): UseInfiniteQueryResult<LibraryBook[]> {
-  const database = useDatabase();
-  return useInfiniteQuery({
-    queryKey: [DATABASE_KEY, 'libraryBooks', filter, sort],
-    queryFn: ({ pageParam }) =>
-      listLibraryPage(database, { ...filter, sort, pageIndex: pageParam }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length === LIBRARY_PAGE_SIZE ? pages.length : null,
-    select: flattenPages,
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    // Evicting the pages while another screen has the focus would reset the scroll position.
-    gcTime: Infinity,
-  });
+/**
+ * Reads the books that the reader has scrolled to. They are one query, so a write refreshes them
+ * with one statement. Doubling the limit keeps the total cost of scrolling linear.
+ */
+export function useLibraryBooks(filter: LibraryFilter, sort: LibrarySort): LibraryBooks {
+  const listKey = JSON.stringify([filter.status, filter.shelfId, sort]);
+  const [range, setRange] = useState({ listKey, limit: LIBRARY_PAGE_SIZE });
+  if (range.listKey !== listKey) setRange({ listKey, limit: LIBRARY_PAGE_SIZE });
+
+  const request = { ...filter, sort, limit: range.limit };
+  const booksQuery = useDatabaseQuery(
+    ['libraryBooks', request],
+    (database) => listLibraryBooks(database, request),
+    { placeholderData: keepPreviousData },
+  );
+
+  return {
+    booksQuery,
+    loadMoreBooks() {
+      if (booksQuery.data?.length === range.limit) setRange({ listKey, limit: range.limit * 2 });
+    },
+  };
 }

@@ -12,7 +12,6 @@ interface BulkShelves {
   /** Creates a shelf that holds the books. */
   addToNewShelf(name: string): Promise<unknown>;
   hasAttemptedWrite: boolean;
-  hasToggleFailed: boolean;
 }
 
 export function useBulkShelves(bookIds: string[]): BulkShelves {
@@ -36,6 +35,5 @@ export function useBulkShelves(bookIds: string[]): BulkShelves {
     toggleShelf: toggleMutation.mutate,
     addToNewShelf: createMutation.mutateAsync,
     hasAttemptedWrite: !toggleMutation.isIdle || !createMutation.isIdle,
-    hasToggleFailed: toggleMutation.isError,
   };
 }

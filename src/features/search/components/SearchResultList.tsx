@@ -1,4 +1,5 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +31,20 @@ export function SearchResultList({ query, onOpenResult }: SearchResultListProps)
   const { formatDetails, formatList, formatNumber } = useLocalization();
   const paddingBottom = useTabBarInset();
   const { rowsQuery, showMore } = useSearchResults(query);
-  useAnnouncement(rowsQuery.data?.length === 0 ? t('search.nothingFound') : null);
+
+  function formatHeading({ group, matchCount }: Extract<SearchRow, { type: 'heading' }>): string {
+    return formatDetails([t(`search.groups.${group}`), formatNumber(matchCount)]);
+  }
+
+  function formatSummary(rows: SearchRow[]): string {
+    if (rows.length === 0) return t('search.nothingFound');
+    return formatList(rows.filter((row) => row.type === 'heading').map(formatHeading));
+  }
+
+  useAnnouncement(rowsQuery.isSuccess ? formatSummary(rowsQuery.data) : null);
 
   const listRef = useRef<FlashListRef<SearchRow>>(null);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [query]);
@@ -56,7 +68,7 @@ export function SearchResultList({ query, onOpenResult }: SearchResultListProps)
       case 'heading':
         return (
           <Text role="heading" variant="overline" color="textSecondary" className="pt-3">
-            {formatDetails([groupName, formatNumber(row.matchCount)])}
+            {formatHeading(row)}
           </Text>
         );
       case 'result':
@@ -82,7 +94,7 @@ export function SearchResultList({ query, onOpenResult }: SearchResultListProps)
   return (
     <FlashList
       ref={listRef}
-      data={rowsQuery.data}
+      data={rowsQuery.isError ? [] : rowsQuery.data}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.type === 'result' ? row.group : row.type)}
       renderItem={({ item }) => <View className="pb-2">{renderRow(item)}</View>}

@@ -8,7 +8,6 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { ShelfNameSheet } from '@/components/shelves/ShelfNameSheet';
 import { ErrorState } from '@/components/states/ErrorState';
-import { Notice } from '@/components/states/Notice';
 import { Skeleton } from '@/components/states/Skeleton';
 
 import { useBulkShelves } from '../../hooks/useBulkShelves';
@@ -31,7 +30,7 @@ export function BulkShelvesSheet({
 }: BulkShelvesSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isNamingShelf, setIsNamingShelf] = useState(false);
-  const { membershipsQuery, toggleShelf, addToNewShelf, hasAttemptedWrite, hasToggleFailed } =
+  const { membershipsQuery, toggleShelf, addToNewShelf, hasAttemptedWrite } =
     useBulkShelves(bookIds);
   const memberships = membershipsQuery.data ?? [];
   const closeSheet = hasAttemptedWrite ? onComplete : onCancel;
@@ -52,7 +51,6 @@ export function BulkShelvesSheet({
       onClose={closeSheet}
       footer={<Button label={t('common.done')} onPress={closeSheet} />}
     >
-      {hasToggleFailed && <Notice message={t('errors.writeFailed')} />}
       {membershipsQuery.isPending && <Skeleton blockHeights={[44, 44, 44]} />}
       {membershipsQuery.isError && <ErrorState onRetry={membershipsQuery.refetch} />}
       {membershipsQuery.isSuccess && (
