@@ -10,6 +10,8 @@ import catalogueCovers from './catalogueCovers.json';
 import { createFakeControl, type FakeControl } from './fakeControl';
 import type { MemoryFiles } from './memoryFiles';
 
+const COVERS_BASE_URL = 'https://covers.invalid';
+
 /** Base64 JPEG images by ISBN, drawn for this project. Inline, so that every runtime can load them. */
 const COVER_IMAGES = new Map<string | null, string>(Object.entries(catalogueCovers));
 
@@ -23,13 +25,14 @@ const RECORDS: CatalogueRecord[] = catalogueBooks.map((book) => {
 });
 
 export interface FakeCatalogue extends CatalogueClient {
-  control: FakeControl<'success' | 'empty' | 'timeout' | 'error'>;
+  /** In the `pending` state, a call settles only when it is cancelled. */
+  control: FakeControl<'success' | 'empty' | 'timeout' | 'error' | 'pending'>;
   /** The delay before a call rejects in the `timeout` state. */
   timeoutMs: number;
 }
 
 function getCoverUrl(isbn: string | null): string {
-  return `https://covers.invalid/${isbn}.jpg`;
+  return `${COVERS_BASE_URL}/${isbn}.jpg`;
 }
 
 function matchesQuery({ title, authors }: CatalogueRecord, query: string): boolean {
@@ -46,7 +49,7 @@ export function createFakeCatalogue(files: MemoryFiles): FakeCatalogue {
     files.downloads.set(getCoverUrl(isbn), bytes);
   }
 
-  async function fetchRecords(): Promise<CatalogueRecord[]> {
+  async function fetchRecords(cancelSignal?: AbortSignal): Promise<CatalogueRecord[]> {
     switch (catalogue.control.getValue()) {
       case 'success':
         return RECORDS;
@@ -57,16 +60,21 @@ export function createFakeCatalogue(files: MemoryFiles): FakeCatalogue {
         throw new Error(`Catalogue request exceeded timeoutMs ${catalogue.timeoutMs}`);
       case 'error':
         throw new Error('Catalogue request returned status 503');
+      case 'pending':
+        return new Promise((_resolve, reject) => {
+          cancelSignal?.addEventListener('abort', () => reject(cancelSignal.reason));
+        });
     }
   }
 
   const catalogue: FakeCatalogue = {
-    control: createFakeControl(['success', 'empty', 'timeout', 'error']),
+    control: createFakeControl(['success', 'empty', 'timeout', 'error', 'pending']),
     timeoutMs: CATALOGUE_TIMEOUT_MS,
+    coversBaseUrl: COVERS_BASE_URL,
     lookupIsbn: async (isbn) =>
       (await fetchRecords()).find((record) => record.isbn === isbn) ?? null,
-    lookupIsbnBatch: async (isbns) =>
-      (await fetchRecords()).flatMap(({ isbn, genres, coverUrl }) =>
+    lookupIsbnBatch: async (isbns, cancelSignal) =>
+      (await fetchRecords(cancelSignal)).flatMap(({ isbn, genres, coverUrl }) =>
         isbn !== null && isbns.includes(isbn) ? { isbn, genres, coverUrl } : [],
       ),
     searchTitle: async (query) =>

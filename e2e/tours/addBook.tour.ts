@@ -32,7 +32,7 @@ export default async function visitAddBook({
   await pressControl(t('common.save'));
   await captureState('duplicate');
 
-  await openApp('/library', { catalogue: 'timeout', barcode: '9780141439518' });
+  await openApp('/library', { catalogue: 'pending', barcode: '9780141439518' });
   await pressControl(t('library.addBook'));
   await captureState('scan-pending');
   await pressControl(t('addBook.mode.search'), 'radio');

@@ -23,7 +23,7 @@ export default async function visitFindCovers({
   await pressControl(t('settings.findCovers'));
   await captureState('empty');
 
-  await openFindCovers({ catalogue: 'timeout' });
+  await openFindCovers({ catalogue: 'pending' });
   await pressControl(t('findCovers.start'));
   await captureState('running');
   await pressControl(t('common.cancel'));

@@ -35,10 +35,8 @@ export default async function visitStats({
 
   await scrollToText(page, t('stats.booksPerMonth'));
   await captureState('months');
-  await page
-    .getByRole('button', { name: t('common.bookCount', { count: 1 }), disabled: false })
-    .first()
-    .click();
+  const monthsCard = page.getByRole('heading', { name: t('stats.booksPerMonth') }).locator('../..');
+  await monthsCard.getByRole('button', { disabled: false }).first().click();
   await captureState('month-sheet');
 
   await openApp('/stats', { scenario: 'limit' });

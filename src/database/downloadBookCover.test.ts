@@ -34,6 +34,34 @@ describe('downloadBookCover', () => {
     expect(context.files.contents.size).toBe(0);
   });
 
+  it('sends no request to a host other than the catalogue', async () => {
+    const context = await createContext();
+    const downloadSpy = jest.spyOn(context.files, 'downloadFile');
+    const request = { ...REQUEST, coverUrl: 'https://covers.invalid.example/1.jpg' };
+
+    await expect(downloadBookCover(context, request)).rejects.toThrow('outside coversBaseUrl');
+    expect(downloadSpy).not.toHaveBeenCalled();
+  });
+
+  it('leaves no file when the download is interrupted', async () => {
+    const context = await createContext();
+    jest.spyOn(context.files, 'downloadFile').mockImplementation(async (_url, outputUri) => {
+      await context.files.writeBytes(outputUri, Uint8Array.of(1));
+      throw new Error('Connection reset');
+    });
+
+    await expect(downloadBookCover(context, REQUEST)).rejects.toThrow('Connection reset');
+    expect(context.files.contents.size).toBe(0);
+  });
+
+  it('leaves no file when the image cannot be decoded', async () => {
+    const context = await createContext();
+    jest.spyOn(context.images, 'writeReducedJpeg').mockRejectedValue(new Error('Invalid image'));
+
+    await expect(downloadBookCover(context, REQUEST)).rejects.toThrow('Invalid image');
+    expect(context.files.contents.size).toBe(0);
+  });
+
   it('leaves no file when the write fails', async () => {
     const context = await createContext();
     failStatements(context);

@@ -1,11 +1,11 @@
-import { deleteCoverFiles, downloadCover, type CoverServices } from '@/services/coverFiles';
+import { deleteCoverFiles, downloadCover, type CoverDownloadServices } from '@/services/coverFiles';
 
 import { setDownloadedCover } from './coverRepository';
 import type { Database } from './schema';
 
 /** Downloads `coverUrl` for the book and returns whether it became its cover. Leaves no unused file. */
 export async function downloadBookCover(
-  context: CoverServices & { database: Database },
+  context: CoverDownloadServices & { database: Database },
   { bookId, coverUrl }: { bookId: string; coverUrl: string },
   cancelSignal?: AbortSignal,
 ): Promise<boolean> {

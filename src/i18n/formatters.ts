@@ -10,6 +10,8 @@ import { LANGUAGES } from './languageResources';
 export interface Formatters {
   /** Groups thousands and keeps at most one decimal. */
   formatNumber(value: number): string;
+  /** Always shows one decimal. */
+  formatDecimal(value: number): string;
   /** No grouping: for years, and for clock digits with `minimumDigitCount` 2. */
   formatDigits(value: number, minimumDigitCount?: number): string;
   /** `percent` is between 0 and 100. */
@@ -38,6 +40,10 @@ export function createFormatters(language: LanguageTag, t: TFunction): Formatter
   const locale = LANGUAGES[language].loadDateLocale();
   const [monthDayPattern, datePattern] = LANGUAGES[language].datePatterns;
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const decimalFormat = new Intl.NumberFormat(language, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
 
   function localizeDigits(text: string): string {
@@ -50,6 +56,7 @@ export function createFormatters(language: LanguageTag, t: TFunction): Formatter
 
   return {
     formatNumber: (value) => numberFormat.format(value),
+    formatDecimal: (value) => decimalFormat.format(value),
     formatDigits: (value, minimumDigitCount = 1) =>
       localizeDigits(String(value).padStart(minimumDigitCount, '0')),
     formatPercent: (percent) => percentFormat.format(percent / 100),

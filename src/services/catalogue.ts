@@ -21,9 +21,11 @@ export interface IsbnMatch extends Pick<CatalogueRecord, 'genres' | 'coverUrl'> 
 
 /** Each call rejects when the catalogue times out, is unreachable or refuses the request. */
 export interface CatalogueClient {
+  /** The prefix of each `coverUrl`, without a trailing slash. */
+  coversBaseUrl: string;
   lookupIsbn(isbn: string): Promise<CatalogueRecord | null>;
   /** Looks up at most `MAX_ISBN_BATCH_SIZE` ISBNs in one request. Omits those without a match. */
-  lookupIsbnBatch(isbns: string[]): Promise<IsbnMatch[]>;
+  lookupIsbnBatch(isbns: string[], cancelSignal?: AbortSignal): Promise<IsbnMatch[]>;
   /** Returns up to `MAX_SEARCH_RESULT_COUNT` records. Prefers editions in `languageTag`. */
   searchTitle(query: string, languageTag: string): Promise<CatalogueRecord[]>;
 }

@@ -1,11 +1,13 @@
 import type { FileService } from './files';
 import type { Services } from './services';
 import { deleteTemporaryFile, withTemporaryFile } from './temporaryFiles';
+import { createTimeoutSignal } from './timeoutSignal';
 
 const MAX_COVER_WIDTH = 600;
 const COVER_DOWNLOAD_TIMEOUT_MS = 30_000;
 
 export type CoverServices = Pick<Services, 'files' | 'images' | 'ids'>;
+export type CoverDownloadServices = CoverServices & Pick<Services, 'catalogue'>;
 
 export function getCoverUri(files: FileService, coverPath: string): string {
   return files.coversDirectoryUri + coverPath;
@@ -35,13 +37,17 @@ export async function storePickedCover(
 }
 
 /** Downloads `coverUrl` into the covers directory and returns its `coverPath`. */
-export function downloadCover(
-  services: CoverServices,
+export async function downloadCover(
+  services: CoverDownloadServices,
   coverUrl: string,
   cancelSignal?: AbortSignal,
 ): Promise<string> {
-  const timeoutSignal = AbortSignal.timeout(COVER_DOWNLOAD_TIMEOUT_MS);
-  const signal = cancelSignal ? AbortSignal.any([cancelSignal, timeoutSignal]) : timeoutSignal;
+  const { coversBaseUrl } = services.catalogue;
+  // A restored backup can hold any URL, and the privacy statement names only the catalogue's hosts.
+  if (!coverUrl.startsWith(`${coversBaseUrl}/`)) {
+    throw new Error(`coverUrl ${coverUrl} is outside coversBaseUrl ${coversBaseUrl}`);
+  }
+  const signal = createTimeoutSignal(COVER_DOWNLOAD_TIMEOUT_MS, cancelSignal);
   return withTemporaryFile(services, 'cover.jpg', async (downloadUri) => {
     await services.files.downloadFile(coverUrl, downloadUri, signal);
     return storeCover(services, downloadUri);

@@ -7,9 +7,8 @@ import { downloadBookCover } from '@/database/downloadBookCover';
 import type { WriteContext } from '@/database/schema';
 import type { Book } from '@/domain/book';
 import { MAX_ISBN_BATCH_SIZE, type IsbnMatch } from '@/services/catalogue';
-import type { CoverServices } from '@/services/coverFiles';
+import type { CoverDownloadServices } from '@/services/coverFiles';
 import type { RateLimiter } from '@/services/rateLimiter';
-import type { Services } from '@/services/services';
 
 /** One failed download is a missing image. This many in a row mean that the server is unavailable. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
@@ -31,7 +30,7 @@ export const INITIAL_PROGRESS: CoverSearchProgress = {
   failedDownloadCount: 0,
 };
 
-interface CoverSearchContext extends WriteContext, CoverServices, Pick<Services, 'catalogue'> {
+interface CoverSearchContext extends WriteContext, CoverDownloadServices {
   downloadRateLimiter: RateLimiter;
   signal: AbortSignal;
   onProgress(progress: CoverSearchProgress): void;
@@ -69,7 +68,8 @@ async function* lookupCandidates(
     if (candidates.length === 0) return;
 
     signal.throwIfAborted();
-    const matches = await catalogue.lookupIsbnBatch(candidates.map(({ isbn }) => isbn));
+    const isbns = candidates.map(({ isbn }) => isbn);
+    const matches = await catalogue.lookupIsbnBatch(isbns, signal);
     for (const candidate of candidates) {
       signal.throwIfAborted();
       yield { candidate, match: matches.find(({ isbn }) => isbn === candidate.isbn) };

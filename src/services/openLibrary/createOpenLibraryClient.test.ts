@@ -211,6 +211,15 @@ describe('lookupIsbnBatch', () => {
     expect(getFirstRequestParameters().q).toBe('isbn:(9780141439686 OR 9780141439518)');
   });
 
+  it('rejects a pending request when cancelSignal aborts', async () => {
+    const controller = new AbortController();
+    handlers.set(SEARCH_PATH, () => controller.abort());
+
+    await expect(createClient().lookupIsbnBatch([ISBN], controller.signal)).rejects.toMatchObject({
+      name: 'AbortError',
+    });
+  });
+
   it('matches each work by the ISBN of its edition', async () => {
     serveWorks([
       { cover_i: 7, subject: ['Classics'], editions: { docs: [{ isbn: ['0141439513'] }] } },

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_RESULT_COUNT, type CatalogueClient, type CatalogueRecord } from '../catalogue';
 import type { RateLimiter } from '../rateLimiter';
+import { createTimeoutSignal } from '../timeoutSignal';
 
 import { findIsbnMatch, parseBookData, parseSearchDocument } from './records';
 import type { BooksResponse, SearchDocument, SearchResponse } from './responses';
@@ -79,6 +80,8 @@ export function createOpenLibraryClient(options: OpenLibraryOptions): CatalogueC
   }
 
   return {
+    coversBaseUrl,
+
     async lookupIsbn(isbn) {
       const signal = AbortSignal.timeout(timeoutMs);
       // Only the Books API has the edition's page count, but it is a legacy endpoint that also
@@ -90,9 +93,9 @@ export function createOpenLibraryClient(options: OpenLibraryOptions): CatalogueC
       return record ? { ...record, isbn } : null;
     },
 
-    async lookupIsbnBatch(isbns) {
+    async lookupIsbnBatch(isbns, cancelSignal) {
       const parameters = { q: `isbn:(${isbns.join(' OR ')})`, limit: String(BATCH_RESULT_LIMIT) };
-      const works = await searchWorks(parameters, AbortSignal.timeout(timeoutMs));
+      const works = await searchWorks(parameters, createTimeoutSignal(timeoutMs, cancelSignal));
       return isbns.flatMap((isbn) => findIsbnMatch(isbn, works, coversBaseUrl) ?? []);
     },
 

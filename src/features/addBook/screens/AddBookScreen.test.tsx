@@ -176,6 +176,12 @@ describe('Search', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pride and Prejudice');
   });
 
+  it('keeps an ISBN with a wrong checksum in the ISBN field', async () => {
+    await submitSearch('9780141439519');
+
+    expect(await screen.findByLabelText('ISBN')).toHaveDisplayValue('9780141439519');
+  });
+
   it('keeps the typed title when nothing matches', async () => {
     await submitSearch('The Voyage Out');
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ import { FormatField } from './FormatField';
 import { GenresField } from './GenresField';
 import { ReadingFields } from './ReadingFields';
 import { ShelvesField } from './ShelvesField';
+import { TitleField } from './TitleField';
 
 interface BookFormProps {
   title: string;
@@ -42,6 +43,8 @@ export function BookForm({
   const { t } = useTranslation();
   const toast = useToast();
   const { control, handleSubmit } = form;
+  // Set on blur: the placeholder's colour is a hash of the title and would flash on each keystroke.
+  const [placeholderTitle, setPlaceholderTitle] = useState(initialValues.title);
 
   /** An invalid text input scrolls into view when it takes the focus. A date field cannot. */
   function showDateError({ reading }: FieldErrors<BookFormValues>): void {
@@ -55,16 +58,11 @@ export function BookForm({
       footer={<Button label={t('common.save')} onPress={handleSubmit(onSave, showDateError)} />}
     >
       {notice !== undefined && <Notice message={notice} />}
-      <CoverField control={control} />
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('editBook.title')}
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
+      <CoverField control={control} placeholderTitle={placeholderTitle} />
+      <TitleField control={control} onBlur={setPlaceholderTitle} />
       <AuthorsField control={control} />
       <EditionFields control={control} />
+      <OrnamentDivider />
       <ReadingFields control={control} initialState={initialValues.reading} />
       <Controller
         control={control}
@@ -75,10 +73,10 @@ export function BookForm({
           </Field>
         )}
       />
+      <ShelvesField control={control} />
       <OrnamentDivider />
       <FormatField control={control} />
       <GenresField control={control} />
-      <ShelvesField control={control} />
       <FormTextField
         control={control}
         name="notes"

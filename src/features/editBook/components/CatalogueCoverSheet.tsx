@@ -10,21 +10,20 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton } from '@/components/states/Skeleton';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { searchCatalogue } from '@/services/catalogueSearch';
 import { useServices } from '@/services/ServicesContext';
 import { COVER_HEIGHT_RATIO } from '@/themes/placeholderCover';
 
 import type { CoverValue } from '../bookFormValues';
+import { searchCovers } from '../catalogueCovers';
 
 interface CatalogueCoverSheetProps {
-  /** An ISBN, or a title and author. */
-  query: string;
+  queries: string[];
   onSelect(cover: Pick<CoverValue, 'coverUrl' | 'thumbnailUrl'>): void;
   onClose(): void;
 }
 
 export function CatalogueCoverSheet({
-  query,
+  queries,
   onSelect,
   onClose,
 }: CatalogueCoverSheetProps): ReactNode {
@@ -32,9 +31,8 @@ export function CatalogueCoverSheet({
   const services = useServices();
   const { language, formatList } = useLocalization();
   const { data: records } = useQuery({
-    queryKey: ['catalogueCovers', query, language],
-    queryFn: () => searchCatalogue(services, query, language),
-    select: (allRecords) => allRecords.filter(({ coverUrl }) => coverUrl !== null),
+    queryKey: ['catalogueCovers', queries, language],
+    queryFn: () => searchCovers(services, queries, language),
     gcTime: 0,
   });
 

@@ -8,24 +8,27 @@ import { View } from 'react-native';
 
 import { FieldError } from '@/components/forms/Field';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
-import { parseIsbn } from '@/domain/isbn';
 import { collapseWhitespace } from '@/domain/text';
 
 import { EMPTY_COVER, type CoverValue } from '../bookFormValues';
+import { listCoverQueries } from '../catalogueCovers';
 import { useCoverPhotoPicker } from '../hooks/useCoverPhotoPicker';
 
 import type { BookFieldProps } from './bookFieldProps';
 import { CatalogueCoverSheet } from './CatalogueCoverSheet';
 import { CoverButton } from './CoverButton';
 
-export function CoverField({ control }: BookFieldProps): ReactNode {
+export function CoverField({
+  control,
+  placeholderTitle,
+}: BookFieldProps & { placeholderTitle: string }): ReactNode {
   const { t } = useTranslation();
   const { value: cover, onChange } = useController({ control, name: 'cover' }).field;
   const [title, authors, isbn] = useWatch({ control, name: ['title', 'authors', 'isbn'] });
   const photoPicker = useCoverPhotoPicker();
   const [openSheet, setOpenSheet] = useState<'actions' | 'catalogue' | null>(null);
   const hasCover = cover.coverPath !== null || cover.coverUrl !== null;
-  const catalogueQuery = parseIsbn(isbn) ?? collapseWhitespace(`${title} ${authors[0] ?? ''}`);
+  const catalogueQueries = listCoverQueries({ title, authors, isbn });
 
   function setCover(coverFields: Partial<CoverValue>): void {
     photoPicker.reset();
@@ -43,9 +46,10 @@ export function CoverField({ control }: BookFieldProps): ReactNode {
   const actions: SheetAction[] = [
     { label: t('editBook.cover.choosePhoto'), icon: Image01Icon, onPress: choosePhoto },
   ];
-  if (catalogueQuery !== '') {
+  if (catalogueQueries.length > 0) {
     actions.push({
       label: t('editBook.cover.findInCatalogue'),
+      description: t('editBook.cover.cataloguePrivacy'),
       icon: BookSearchIcon,
       onPress: () => setOpenSheet('catalogue'),
     });
@@ -63,7 +67,7 @@ export function CoverField({ control }: BookFieldProps): ReactNode {
     <View className="items-center">
       <CoverButton
         label={hasCover ? t('editBook.cover.change') : t('editBook.cover.add')}
-        title={collapseWhitespace(title)}
+        title={collapseWhitespace(placeholderTitle)}
         cover={cover}
         isBusy={photoPicker.isPending}
         onPress={() => setOpenSheet('actions')}
@@ -78,7 +82,7 @@ export function CoverField({ control }: BookFieldProps): ReactNode {
       )}
       {openSheet === 'catalogue' && (
         <CatalogueCoverSheet
-          query={catalogueQuery}
+          queries={catalogueQueries}
           onSelect={setCover}
           onClose={() => setOpenSheet(null)}
         />

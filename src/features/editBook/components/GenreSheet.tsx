@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { TextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
+import { listLibraryGenres } from '@/database/genreReads';
 import { GENRE_IDS } from '@/domain/genres';
 import { normalizeSearchText } from '@/domain/searchText';
 import { collapseWhitespace, foldCase } from '@/domain/text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useDatabaseQuery } from '@/queries/useDatabaseQuery';
 
 import { ChipSelect } from './ChipSelect';
 
@@ -22,14 +24,15 @@ interface GenreSheetProps {
 export function GenreSheet({ genres, onChange, onClose }: GenreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatGenre, language } = useLocalization();
+  const { data: libraryGenres = [] } = useDatabaseQuery(['libraryGenres'], listLibraryGenres);
   const [text, setText] = useState('');
   const typedName = collapseWhitespace(text);
 
-  const options = [...new Set([...GENRE_IDS, ...genres])]
+  const options = [...new Set([...GENRE_IDS, ...libraryGenres, ...genres])]
     .map((value) => ({ value, label: formatGenre(value) }))
     .filter(({ label }) => normalizeSearchText(label).includes(normalizeSearchText(typedName)))
     .sort((first, second) => first.label.localeCompare(second.label, language));
-  // A typed name that equals a listed one selects it, so that it stays translatable.
+  // A typed name that equals a listed one selects it, so that Stats counts them as one genre.
   const exactOption = options.find(({ label }) => foldCase(label) === foldCase(typedName));
   const isNewName = typedName !== '' && exactOption === undefined;
 

@@ -80,6 +80,14 @@ describe('fields', () => {
     expect((await saveBook(context)).genres).toEqual([expectedGenre]);
   });
 
+  it('offers a genre that was typed for another book', async () => {
+    await openNewBookForm([buildBook({ genres: ['Regency'] })]);
+
+    await pressControl('Add genre');
+
+    expect(await screen.findByRole('checkbox', { name: 'Regency' })).toBeOnTheScreen();
+  });
+
   it('puts the book on a shelf created in the form', async () => {
     const context = await openNewBookForm();
 
@@ -111,6 +119,23 @@ describe('fields', () => {
     expect(
       await screen.findByText('The end date can’t be before the start date.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('placeholder cover', () => {
+  beforeEach(async () => {
+    await openNewBookForm();
+    await fillField('Title', 'Jane Eyre');
+  });
+
+  it('does not change while the title is typed', () => {
+    expect(screen.queryByText('JE', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the initials after the title field loses focus', async () => {
+    await fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    expect(await screen.findByText('JE', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

@@ -165,11 +165,19 @@ describe('cover', () => {
     expect(await saveBook(context)).toMatchObject({ coverPath: null, coverUrl: null });
   });
 
+  it('says what a cover search sends before it starts', async () => {
+    await openEditForm();
+
+    await pressControl('Add cover');
+
+    expect(screen.getByText('Sends the ISBN, title and author to Open Library.')).toBeOnTheScreen();
+  });
+
   it('replaces a photo with a catalogue cover', async () => {
     const context = await openEditForm({ coverPath: 'old.jpg' });
 
     await pressControl('Change cover');
-    await pressControl('Find in the catalogue');
+    await pressControl(/^Find in the catalogue/);
     await pressControl('Persuasion, Jane Austen');
     await saveBook(context);
 

@@ -17,8 +17,6 @@ type CoverSearchStatus = 'ready' | 'running' | 'cancelled' | 'offline' | 'error'
 interface CoverSearch {
   status: CoverSearchStatus;
   progress: CoverSearchProgress;
-  /** True from `cancelSearch` until the pending request has ended. */
-  isCancelling: boolean;
   /** Starts the search, or resumes it after the last checked book. */
   startSearch(): void;
   cancelSearch(): void;
@@ -27,13 +25,10 @@ interface CoverSearch {
 export function useCoverSearch(): CoverSearch {
   const services = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
-  const [isCancelling, setIsCancelling] = useState(false);
   const [downloadRateLimiter] = useState(() => createRateLimiter(DOWNLOAD_INTERVAL_MS));
   const { runTask, cancelTask } = useCancellableTask();
   const searchMutation = useDatabaseMutation(searchCovers);
-  const { runAction } = useExclusiveAction(() =>
-    searchMutation.mutateAsync().finally(() => setIsCancelling(false)),
-  );
+  const { runAction } = useExclusiveAction(() => searchMutation.mutateAsync());
 
   async function searchCovers(context: WriteContext): Promise<CoverSearchStatus> {
     const outcome = await runTask(async ({ signal }) => {
@@ -51,11 +46,7 @@ export function useCoverSearch(): CoverSearch {
   return {
     status: searchMutation.isPending ? 'running' : (searchMutation.data ?? 'ready'),
     progress,
-    isCancelling,
     startSearch: () => void runAction(),
-    cancelSearch() {
-      setIsCancelling(true);
-      cancelTask();
-    },
+    cancelSearch: cancelTask,
   };
 }

@@ -71,6 +71,17 @@ describe('FindCoversScreen', () => {
     expect(await screen.findByText('All done')).toBeOnTheScreen();
   });
 
+  it('cancels without waiting for a pending lookup', async () => {
+    const { catalogue } = await openFindCovers();
+    catalogue.control.setValue('pending');
+    await pressControl('Start looking');
+    await flushUpdates();
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  });
+
   it('repeats a cancelled download on resume', async () => {
     const context = await openFindCovers();
     blockNextDownload(context);

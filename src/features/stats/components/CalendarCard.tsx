@@ -38,6 +38,7 @@ export function CalendarCard({ year, today, readingDays }: CalendarCardProps): R
   const localization = useLocalization();
   const { firstWeekday, formatDuration, formatMonth, formatWeekday } = localization;
   const [monthIndex, setMonthIndex] = useState(getInitialMonthIndex({ year, today, readingDays }));
+  const monthRange = getMonthRange(year, monthIndex);
   const monthDays = readingDays.filter(({ date }) => getLocalMonthIndex(date) === monthIndex);
   const monthMinutes = monthDays.reduce((sum, { minutes }) => sum + minutes, 0);
 
@@ -84,7 +85,7 @@ export function CalendarCard({ year, today, readingDays }: CalendarCardProps): R
             label={t('stats.nextMonth')}
             icon={ArrowRight01Icon}
             isDirectional
-            disabled={monthIndex === MONTHS_PER_YEAR - 1}
+            disabled={monthIndex === MONTHS_PER_YEAR - 1 || monthRange.lastDate >= today}
             onPress={() => showMonth(monthIndex + 1)}
           />
         </View>
@@ -95,11 +96,9 @@ export function CalendarCard({ year, today, readingDays }: CalendarCardProps): R
             text: formatWeekday(weekday, 'narrow'),
           }))}
         />
-        {listCalendarWeeks(getMonthRange(year, monthIndex), firstWeekday).map(
-          (dates, weekIndex) => (
-            <CalendarRow key={weekIndex} cells={dates.map(toCell)} />
-          ),
-        )}
+        {listCalendarWeeks(monthRange, firstWeekday).map((dates, weekIndex) => (
+          <CalendarRow key={weekIndex} cells={dates.map(toCell)} />
+        ))}
       </View>
     </StatsCard>
   );

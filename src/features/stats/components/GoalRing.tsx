@@ -13,6 +13,7 @@ import { useFontScale } from '@/themes/useFontScale';
 const RING_SIZE = 112;
 const MAX_RING_SCALE = 2;
 const STROKE_WIDTH = 9;
+const TRACK_OPACITY = 0.25;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -39,7 +40,7 @@ export function GoalRing({ finishedCount, targetBooks }: GoalProgress): ReactNod
     >
       <View className="absolute inset-0" style={isRightToLeft ? MIRRORED_STYLE : undefined}>
         <Svg width={size} height={size} viewBox={`0 0 ${RING_SIZE} ${RING_SIZE}`}>
-          <Circle {...CIRCLE_PROPS} stroke={colors.controlBackground} />
+          <Circle {...CIRCLE_PROPS} stroke={colors.chart} strokeOpacity={TRACK_OPACITY} />
           {fraction > 0 && (
             <Circle
               {...CIRCLE_PROPS}

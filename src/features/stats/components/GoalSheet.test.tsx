@@ -47,7 +47,7 @@ describe('GoalSheet', () => {
     failStatements(await enterNewGoal('24'), /into "goals"/);
 
     await pressControl('Save');
-    await screen.findAllByText(/^Couldn’t save that/);
+    await screen.findByText(/^Couldn’t save that/);
 
     expect(screen.getByDisplayValue('24')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AdaptiveRow } from '@/components/layout/AdaptiveRow';
 import { MOOD_ICONS } from '@/components/moodIcons';
 import type { YearStats } from '@/database/stats/yearStats';
-import { getLocalYear, type LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/localDate';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import { CalendarCard } from './CalendarCard';
@@ -32,7 +32,7 @@ export function SessionCards({ stats, today }: { stats: YearStats; today: LocalD
         <StatTile
           label={t('stats.longestStreak')}
           value={t('stats.dayCount', { count: longestStreak })}
-          period={year === getLocalYear(today) ? undefined : t('stats.allTime')}
+          period={t('stats.allTime')}
         />
       </AdaptiveRow>
       <CalendarCard key={year} year={year} today={today} readingDays={readingDays} />

@@ -17,7 +17,7 @@ interface SummaryTilesProps {
 
 export function SummaryTiles({ stats, isCurrentYear }: SummaryTilesProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent } = useLocalization();
+  const { formatDecimal, formatNumber, formatPercent } = useLocalization();
   const { averageRating, pagesPerWeek, finishRate, averagePageCount } = stats;
 
   return (
@@ -25,7 +25,7 @@ export function SummaryTiles({ stats, isCurrentYear }: SummaryTilesProps): React
       <AdaptiveRow>
         <StatTile
           label={t('stats.averageRating')}
-          value={averageRating === null ? null : formatNumber(averageRating)}
+          value={averageRating === null ? null : formatDecimal(averageRating)}
         />
         <ProStatTile
           label={t('stats.pagesPerWeek')}

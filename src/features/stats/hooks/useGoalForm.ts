@@ -38,7 +38,6 @@ export function useGoalForm({ year, targetBooks, onClose }: GoalFormOptions): Go
   const {
     control,
     handleSubmit,
-    setError,
     formState: { isDirty },
   } = useForm({
     defaultValues: { target: targetBooks === null ? '' : formatDigits(targetBooks) },
@@ -56,12 +55,11 @@ export function useGoalForm({ year, targetBooks, onClose }: GoalFormOptions): Go
   async function saveTarget(newTarget: number | null): Promise<void> {
     try {
       await mutation.mutateAsync(newTarget);
-      toast.showSuccess(newTarget === null ? t('goal.removed') : t('goal.saved'));
-      onClose();
     } catch {
-      // The sheet can cover the error toast.
-      setError('target', { message: t('errors.writeFailed') });
+      return; // The mutation has shown the error.
     }
+    toast.showSuccess(newTarget === null ? t('goal.removed') : t('goal.saved'));
+    onClose();
   }
 
   const { runAction: submitGoal } = useExclusiveAction(

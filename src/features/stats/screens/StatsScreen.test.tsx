@@ -27,6 +27,12 @@ describe('StatsScreen', () => {
     },
   );
 
+  it('shows a whole average rating with one decimal', async () => {
+    await openStats({ books: [buildFinishedBook({ rating: 4 })] });
+
+    expect(screen.getByLabelText('Average rating, 4.0')).toBeOnTheScreen();
+  });
+
   it('says when the goal is reached', async () => {
     await openStats({ books: [buildFinishedBook()], goals: [{ year: 2026, targetBooks: 1 }] });
 
@@ -142,7 +148,7 @@ describe('advanced stats with Pro', () => {
     'Finish rate, 100%',
     'Average length, 250',
     'Current streak, 2 days',
-    'Longest streak, 2 days',
+    'Longest streak, 2 days, All time',
     'Time read, 1.7 h',
     'Reading days, 2',
     'Calm, 2',
@@ -169,6 +175,12 @@ describe('advanced stats with Pro', () => {
       expect(await screen.findByLabelText(`${label}, Nothing yet`)).toHaveTextContent(/^–/);
     },
   );
+
+  it('does not page the calendar beyond the current month', async () => {
+    await openStats({}, 'active');
+
+    expect(await screen.findByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
 
   it('shows the reading days of the previous month', async () => {
     await openStats(buildSessionHistory(['2026-05-20'], { durationMin: 25 }), 'active');
