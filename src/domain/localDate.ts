@@ -1,8 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { isValid } from 'date-fns/isValid';
+import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { setMonth } from 'date-fns/setMonth';
 
 /** A calendar date in the reader's time zone, as `YYYY-MM-DD`. */
@@ -17,13 +16,17 @@ export function toLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+function getDateParts(localDate: LocalDate): [year: number, monthIndex: number, day: number] {
+  return [getLocalYear(localDate), getLocalMonthIndex(localDate), Number(localDate.slice(8))];
+}
+
 /** Returns the start of `localDate` in the device's time zone. */
 export function parseLocalDate(localDate: LocalDate): Date {
-  return parseISO(localDate);
+  return new Date(...getDateParts(localDate));
 }
 
 export function isLocalDate(text: string): boolean {
-  return LOCAL_DATE_PATTERN.test(text) && isValid(parseISO(text));
+  return LOCAL_DATE_PATTERN.test(text) && isExists(...getDateParts(text));
 }
 
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {
