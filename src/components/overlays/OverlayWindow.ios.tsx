@@ -12,7 +12,7 @@ export function OverlayWindow({ children }: { children: ReactNode }): ReactNode 
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={isTopLayer}>
       {/* Touches bubble through the React tree, so an unhandled one would reach the screen. */}
-      <View aria-hidden={!isTopLayer} onStartShouldSetResponder={() => true} className="flex-1">
+      <View onStartShouldSetResponder={() => true} className="flex-1">
         {children}
       </View>
     </FullWindowOverlay>
