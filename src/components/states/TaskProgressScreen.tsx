@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,8 @@ export function TaskProgressScreen({
 }: TaskProgressScreenProps): ReactNode {
   const { t } = useTranslation();
   const { formatList, formatPercent } = useLocalization();
+  // Auto-lock would suspend the task.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const announcedPercent = percent - (percent % ANNOUNCEMENT_STEP_PERCENT);
   useAnnouncement(formatList([label, formatPercent(announcedPercent)]));
 

@@ -41,7 +41,7 @@ export function ExportResult({
       <EmptyState
         illustration={<DocumentIllustration format={format} />}
         title={t(`export.ready.${format}`)}
-        message={`${summary.fileName}\n${t('common.bookCount', { count: summary.bookCount })}`}
+        message={`${t('common.bookCount', { count: summary.bookCount })}\n${summary.fileName}`}
       />
     </StackScreen>
   );

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { OrnamentDivider } from '@/components/layout/OrnamentDivider';
@@ -17,10 +17,14 @@ import { BenefitList } from '../components/BenefitList';
 import { CheckoutPanel } from '../components/CheckoutPanel';
 import { CoverFan } from '../components/CoverFan';
 
+/** In a shorter window, the illustration would push the benefits out of view. */
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 740;
+
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { paywall } = useStores();
   const isPro = useIsPro();
+  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   useAnnouncement(isPro ? t('paywall.successTitle') : null);
   useEffect(() => () => paywall.setState({ pendingAction: null }), [paywall]);
@@ -51,7 +55,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   return (
     <StackScreen exit="close" footer={!isLargeText && <CheckoutPanel />}>
       <View className="gap-3">
-        <CoverFan />
+        {height >= MIN_ILLUSTRATION_WINDOW_HEIGHT && <CoverFan />}
         <View>
           <Text role="heading" variant="title" align="center">
             {t('subscription.name')}

@@ -61,10 +61,10 @@ export function ThemeOption({ themeName, isChecked, onPress }: ThemeOptionProps)
       )}
     >
       <ThemeScope theme={THEMES[themeName]} className="grow">
-        <View className="grow gap-3 bg-background p-3">
+        <View className="grow gap-3 bg-background p-2.5">
           <ThemePreview title={label} />
           <View className="flex-row flex-wrap items-center justify-between">
-            <Text variant="subheading" className="shrink">
+            <Text font="heading" className="shrink">
               {label}
             </Text>
             {isChecked && <Icon icon={Tick02Icon} size={20} color="brandText" />}
