@@ -53,6 +53,14 @@ async function visitFinishedBook(context: TourContext) {
   const pastReadsHeading = page.getByRole('heading', { name: t('bookDetail.pastReads.title') });
   await pastReadsHeading.locator('..').getByRole('button').first().click();
   await captureState('past-read-sheet');
+  await pressControl(t('common.close'));
+
+  await pressControl(t('status.finished'), 'radio');
+  await page.getByRole('button', { name: t('bookDetail.pastReads.title') }).click();
+  await pressControl(t('dateField.clear', { label: t('bookDetail.facts.finished') }));
+  await captureState('dates-sheet');
+  await pressControl(t('common.save'));
+  await captureState('finished-undated');
 }
 
 export default async function visitBookDetail(context: TourContext) {
@@ -68,7 +76,9 @@ export default async function visitBookDetail(context: TourContext) {
   await openApp('/book/the-yellow-wallpaper');
   await pressControl(t('status.reading'), 'radio');
   await pressControl(t('bookDetail.reread.continue'));
-  await captureState('no-page-count');
+  await captureState('audiobook');
+  await pressControl(t('sessions.log'));
+  await captureState('audiobook-session');
 
   await openApp('/book/deleted');
   await captureState('not-found');

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { TourContext } from './tour';
 
 export default async function visitQuotes({
@@ -9,13 +11,13 @@ export default async function visitQuotes({
 }: TourContext) {
   await openApp('/search');
   await page.getByRole('textbox').or(page.getByRole('searchbox')).fill('silvery');
-  await page.getByRole('button', { name: /silvery/ }).click();
+  const quoteCard = page.getByRole('button', { name: /silvery/ });
+  await quoteCard.click();
+  await page.getByRole('button', { name: t('quotes.add') }).waitFor();
+  await expect(quoteCard).toBeInViewport();
   await captureState('focused');
 
-  await page
-    .getByRole('button', { name: /silvery/ })
-    .last()
-    .click();
+  await quoteCard.click();
   await captureState('edit');
   await pressControl(t('quotes.delete'));
   await captureState('delete');

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 
@@ -42,6 +43,8 @@ async function visitTimer({
   await pressControl(t('tabs.Search'), 'tab');
   await page.getByRole('textbox').or(page.getByRole('searchbox')).fill('Rome feared');
   await page.getByRole('button', { name: /Rome/ }).click();
+  await page.getByRole('button', { name: t('sessions.log') }).waitFor();
+  await expect(page.getByRole('button', { name: /Rome/ })).toBeInViewport();
   await captureState('focused-entry');
   await pressControl(t('sessions.log'));
   await captureState('other-timer');

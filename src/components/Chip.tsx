@@ -6,19 +6,21 @@ import { Text } from './Text';
 
 const TONE_COLORS = { neutral: 'textSecondary', brand: 'brandText', success: 'success' } as const;
 
-/** A static label. `ToggleChip` is the interactive one. */
-export function Chip({
-  label,
-  tone = 'neutral',
-}: {
+interface ChipProps {
   label: string;
   tone?: keyof typeof TONE_COLORS;
-}): ReactNode {
+  /** For a tinted background, which can match the colour of the chip. */
+  hasBorder?: boolean;
+}
+
+/** A static label. `ToggleChip` is the interactive one. */
+export function Chip({ label, tone = 'neutral', hasBorder = false }: ChipProps): ReactNode {
   return (
     <View
       className={clsx(
         'max-w-full rounded-control px-2 py-[3px]',
         tone === 'brand' ? 'bg-brandTint' : 'bg-controlBackground',
+        hasBorder && 'border border-text/10',
       )}
     >
       <Text variant="footnote" color={TONE_COLORS[tone]}>

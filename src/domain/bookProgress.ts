@@ -13,6 +13,11 @@ export function getProgressPercent(book: ProgressFields): number | null {
   return Math.floor((book.currentPage * 100) / book.pageCount);
 }
 
+/** Returns whether `book` is an audiobook without pages, whose sessions have only minutes. */
+export function isTrackedByTime(book: Pick<BookFields, 'format' | 'pageCount'>): boolean {
+  return book.format === 'audio' && book.pageCount === null;
+}
+
 export function exceedsPageCount(book: Pick<BookFields, 'pageCount'>, page: number): boolean {
   return book.pageCount !== null && page > book.pageCount;
 }

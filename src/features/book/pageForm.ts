@@ -2,8 +2,6 @@ import type { TFunction } from 'i18next';
 import { object, string, type ObjectSchema } from 'yup';
 
 import { createPageCountSchema, createPageSchema } from '@/components/forms/numberSchemas';
-import type { Book } from '@/domain/book';
-import { exceedsPageCount } from '@/domain/bookProgress';
 import { parseWholeNumber } from '@/domain/wholeNumber';
 
 export interface PageFormValues {
@@ -15,18 +13,11 @@ export function parsePage(pageText: string): number {
   return parseWholeNumber(pageText) ?? 0;
 }
 
-/** Returns whether the form asks for a page count: `book` has none, or `pageText` exceeds it. */
-export function needsPageCount(book: Book, pageText: string): boolean {
-  return book.pageCount === null || exceedsPageCount(book, parsePage(pageText));
-}
-
-export function createPageFormSchema(t: TFunction, book: Book): ObjectSchema<PageFormValues> {
+export function createPageFormSchema(t: TFunction): ObjectSchema<PageFormValues> {
   return object({
     page: createPageSchema(t, { isRequired: true }),
     pageCount: string()
       .defined()
-      .when('page', ([pageText], schema) =>
-        needsPageCount(book, pageText) ? createPageCountSchema(t, parsePage(pageText)) : schema,
-      ),
+      .when('page', ([pageText]) => createPageCountSchema(t, parsePage(pageText))),
   });
 }

@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 
 import type { Book } from '@/domain/book';
-import { exceedsPageCount } from '@/domain/bookProgress';
+import { exceedsPageCount, isTrackedByTime } from '@/domain/bookProgress';
 import { parseLocalDate, type Instant, type LocalDate } from '@/domain/localDate';
 import type { DiaryFields, JournalEntry, Mood, Session, SessionDraft } from '@/domain/session';
 import { collapseWhitespace } from '@/domain/text';
@@ -41,7 +41,8 @@ export function getInitialValues(
     return {
       localDate: today,
       minutes: '',
-      startPage: formatDigits(book.currentPage),
+      // A finished book is on its last page, where no session can start.
+      startPage: formatDigits(book.status === 'finished' ? 0 : book.currentPage),
       endPage: '',
       pageCount: '',
       mood: null,
@@ -62,6 +63,11 @@ export function getInitialValues(
     coordinates: lat === null || lng === null ? null : { lat, lng },
     text: entry.text,
   };
+}
+
+export function hasPageFields({ book, entry }: SessionFormSource): boolean {
+  const hasStoredPages = entry !== null && entry.endPage > entry.startPage;
+  return hasStoredPages || !isTrackedByTime(book);
 }
 
 /** A blank `endPage` gives a session without pages. */

@@ -11,6 +11,7 @@ import { countCharacters } from '@/domain/text';
 import { parseWholeNumber } from '@/domain/wholeNumber';
 
 import {
+  hasPageFields,
   needsPageCount,
   parsePages,
   type Coordinates,
@@ -33,12 +34,13 @@ export function createSessionSchema(
   source: SessionFormSource,
   { areMinutesRequired }: { areMinutesRequired: boolean },
 ): ObjectSchema<SessionFormValues> {
+  const hasOnlyMinutes = !hasPageFields(source);
   return object({
     localDate: string().defined(),
     minutes: createNumberSchema(t, {
-      min: 0,
+      min: hasOnlyMinutes ? 1 : 0,
       max: MAX_SESSION_MINUTES,
-      isRequired: areMinutesRequired,
+      isRequired: areMinutesRequired || hasOnlyMinutes,
     }),
     startPage: createPageSchema(t, { isRequired: false }),
     endPage: createPageSchema(t, { isRequired: false })

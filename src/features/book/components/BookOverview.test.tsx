@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listPastReads } from '@/database/pastReadRepository';
 import { BOOK_ID, readBook } from '@tests/bookContext';
-import { pressControl } from '@tests/renderApp';
+import { buildPastRead } from '@tests/builders';
+import { pickDate, pressControl } from '@tests/renderApp';
 import { renderBookDetail } from '@tests/renderBookDetail';
 
 const FINISHED_FIELDS = {
@@ -45,6 +46,23 @@ describe('the status picker', () => {
 });
 
 describe('a finished book', () => {
+  it('shows its dates and the number of its past reads', async () => {
+    await renderBookDetail(FINISHED_FIELDS, { pastReads: [buildPastRead({ bookId: BOOK_ID })] });
+
+    const expectedName = 'Finished 20 Mar 2025, Started 1 Mar 2025, Past reads · 1';
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it('gets a missing finishedAt from its card', async () => {
+    await renderBookDetail({ status: 'finished', finishedAt: null });
+    await pressControl('Finished · No date');
+    await pickDate('Finished', '2025-12-31');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Finished 31 Dec 2025')).toBeOnTheScreen();
+  });
+
   it('keeps its finished read and restarts at page 0 on "Read again"', async () => {
     const context = await renderBookDetail(FINISHED_FIELDS);
     await pressControl('Read again');

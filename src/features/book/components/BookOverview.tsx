@@ -11,8 +11,7 @@ import { BOOK_SECTIONS, type BookSection } from '../bookSections';
 import { useStatusChange } from '../hooks/useStatusChange';
 
 import { BookSummary } from './BookSummary';
-import { FinishedCard } from './FinishedCard';
-import { ProgressCard } from './ProgressCard';
+import { CurrentReadCard } from './CurrentReadCard';
 
 interface BookOverviewProps {
   detail: BookDetail;
@@ -39,11 +38,7 @@ export function BookOverview({ detail, section, onChangeSection }: BookOverviewP
         value={book.status}
         onChange={(status) => void changeStatus(status)}
       />
-      {book.status === 'finished' ? (
-        <FinishedCard book={book} onReread={() => void changeStatus('reading')} />
-      ) : (
-        <ProgressCard book={book} minutesPerPage={detail.minutesPerPage} />
-      )}
+      <CurrentReadCard detail={detail} onReread={() => void changeStatus('reading')} />
       <UnderlineTabs
         label={t('bookDetail.sectionsLabel')}
         options={BOOK_SECTIONS.map((value) => ({

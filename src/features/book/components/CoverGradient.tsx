@@ -8,23 +8,26 @@ import type { CoverFields } from '@/domain/book';
 import { getPlaceholderDesign } from '@/themes/placeholderCover';
 import { useTheme } from '@/themes/ThemeScope';
 
-/** A cover image can have any brightness, so it stays faint enough for the text above it. */
-const IMAGE_OPACITY = 0.24;
-const CLOTH_OPACITY = { dark: 0.7, light: 0.24 };
+import { COVER_TINT_HEIGHT, getTintOpacity } from '../coverTint';
 
 /** Tints the top of the screen with the blurred cover, or with the placeholder's colour. */
 export function CoverGradient({ book }: { book: CoverFields }): ReactNode {
-  const { colors, isDark } = useTheme();
+  const theme = useTheme();
+  const { background } = theme.colors;
   const imageUri = useCoverImageUri(book.coverPath);
 
   return (
-    <View aria-hidden className="absolute top-0 h-80 w-full overflow-hidden">
+    <View
+      aria-hidden
+      className="absolute top-0 w-full overflow-hidden"
+      style={{ height: COVER_TINT_HEIGHT }}
+    >
       {imageUri === null ? (
         <View
           className="flex-1"
           style={{
             backgroundColor: getPlaceholderDesign(book.title).color,
-            opacity: isDark ? CLOTH_OPACITY.dark : CLOTH_OPACITY.light,
+            opacity: getTintOpacity(theme, 'placeholder'),
           }}
         />
       ) : (
@@ -33,13 +36,10 @@ export function CoverGradient({ book }: { book: CoverFields }): ReactNode {
           blurRadius={40}
           cachePolicy="memory"
           contentFit="cover"
-          style={{ flex: 1, opacity: IMAGE_OPACITY }}
+          style={{ flex: 1, opacity: getTintOpacity(theme, 'image') }}
         />
       )}
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient colors={[`${background}00`, background]} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

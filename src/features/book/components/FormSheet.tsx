@@ -3,7 +3,6 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { FieldError } from '@/components/forms/Field';
 import { useDiscardPrompt } from '@/components/forms/useDiscardPrompt';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useToast } from '@/components/overlays/ToastProvider';
@@ -33,11 +32,8 @@ export function FormSheet<Values extends FieldValues, Result>({
   const { t } = useTranslation();
   const toast = useToast();
   const confirmDiscard = useDiscardPrompt();
-  const { isDirty, errors } = useFormState({ control: form.control });
-  const saveMutation = useDatabaseMutation(writeValues, {
-    // The sheet would cover the default error toast.
-    onError: () => form.setError('root', { message: t('errors.writeFailed') }),
-  });
+  const { isDirty } = useFormState({ control: form.control });
+  const saveMutation = useDatabaseMutation(writeValues);
 
   function saveValues(values: Values): void {
     saveMutation.mutate(values, {
@@ -58,14 +54,11 @@ export function FormSheet<Values extends FieldValues, Result>({
       title={title}
       onClose={requestClose}
       footer={
-        <>
-          <FieldError message={errors.root?.message} />
-          <Button
-            label={t('common.save')}
-            isBusy={saveMutation.isPending}
-            onPress={form.handleSubmit(saveValues)}
-          />
-        </>
+        <Button
+          label={t('common.save')}
+          isBusy={saveMutation.isPending}
+          onPress={form.handleSubmit(saveValues)}
+        />
       }
     >
       {children}

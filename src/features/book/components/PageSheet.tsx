@@ -7,24 +7,28 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Notice } from '@/components/states/Notice';
 import { setCurrentPage } from '@/database/bookProgressRepository';
 import type { Book } from '@/domain/book';
+import { exceedsPageCount } from '@/domain/bookProgress';
 import { parseWholeNumber } from '@/domain/wholeNumber';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useFinishPrompt } from '@/queries/useFinishPrompt';
 
-import { createPageFormSchema, needsPageCount, parsePage, type PageFormValues } from '../pageForm';
+import { createPageFormSchema, parsePage, type PageFormValues } from '../pageForm';
 
 import { FormSheet } from './FormSheet';
 
-/** Sets the current page, and the page count if it is missing or too low. */
+/** Sets the current page and the page count, which can be from another edition. */
 export function PageSheet({ book, onClose }: { book: Book; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { formatDigits } = useLocalization();
   const offerFinish = useFinishPrompt();
   const form = useForm<PageFormValues>({
-    defaultValues: { page: formatDigits(book.currentPage), pageCount: '' },
-    resolver: yupResolver(createPageFormSchema(t, book)),
+    defaultValues: {
+      page: formatDigits(book.currentPage),
+      pageCount: book.pageCount === null ? '' : formatDigits(book.pageCount),
+    },
+    resolver: yupResolver(createPageFormSchema(t)),
   });
-  const hasPageCountField = needsPageCount(book, useWatch({ control: form.control, name: 'page' }));
+  const page = parsePage(useWatch({ control: form.control, name: 'page' }));
 
   return (
     <FormSheet
@@ -35,7 +39,7 @@ export function PageSheet({ book, onClose }: { book: Book; onClose(): void }): R
         setCurrentPage(context, {
           bookId: book.id,
           page: parsePage(values.page),
-          correctedPageCount: hasPageCountField ? parseWholeNumber(values.pageCount) : null,
+          correctedPageCount: parseWholeNumber(values.pageCount),
         })
       }
       onSaved={offerFinish}
@@ -50,18 +54,17 @@ export function PageSheet({ book, onClose }: { book: Book; onClose(): void }): R
         autoFocus={book.pageCount !== null}
         selectTextOnFocus
       />
-      {hasPageCountField && book.pageCount !== null && (
+      {exceedsPageCount(book, page) && (
         <Notice message={t('pageInput.beyondPageCount', { pageCount: book.pageCount })} />
       )}
-      {hasPageCountField && (
-        <FormTextField
-          control={form.control}
-          name="pageCount"
-          label={t('pageInput.pageCount')}
-          inputMode="numeric"
-          autoFocus={book.pageCount === null}
-        />
-      )}
+      <FormTextField
+        control={form.control}
+        name="pageCount"
+        label={t('pageInput.pageCount')}
+        inputMode="numeric"
+        autoFocus={book.pageCount === null}
+        selectTextOnFocus
+      />
     </FormSheet>
   );
 }

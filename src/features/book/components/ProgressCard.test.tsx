@@ -71,6 +71,16 @@ describe('the page input', () => {
     expect(await screen.findByRole('button', { name: 'Page 320 of 350' })).toBeOnTheScreen();
   });
 
+  it('lowers a pageCount that is too high', async () => {
+    await renderBookDetail();
+    await pressControl('Page 50 of 300');
+    await fillField('Pages in your edition', '240');
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: 'Page 50 of 240' })).toBeOnTheScreen();
+  });
+
   it('rejects a page beyond pageCount without a correction', async () => {
     await renderBookDetail();
     await enterPage('320');

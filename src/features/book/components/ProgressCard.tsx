@@ -6,9 +6,10 @@ import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import type { Book } from '@/domain/book';
-import { estimateRemainingMinutes, getProgressPercent } from '@/domain/bookProgress';
+import { estimateRemainingMinutes } from '@/domain/bookProgress';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { useToday } from '@/stores/useClockValue';
+
+import { useProgressCaption } from '../hooks/useProgressCaption';
 
 import { PageSheet } from './PageSheet';
 import { PageStepper } from './PageStepper';
@@ -16,20 +17,10 @@ import { PageStepper } from './PageStepper';
 const CAPTION_ROW_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
 function ProgressCaption({ book }: { book: Book }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDetails, formatPercent, formatShortDate } = useLocalization();
-  const today = useToday();
-  const percent = getProgressPercent(book);
-  const pageText = book.currentPage > 0 ? t('pageInput.page', { page: book.currentPage }) : null;
-
+  const caption = useProgressCaption(book);
   return (
     <Text variant="footnote" color="textSecondary" className="shrink">
-      {formatDetails([
-        percent === null ? pageText : formatPercent(percent),
-        book.startedAt &&
-          t('bookDetail.startedOn', { date: formatShortDate(book.startedAt, today) }),
-        book.dnfAt && t('bookDetail.stoppedOn', { date: formatShortDate(book.dnfAt, today) }),
-      ])}
+      {caption}
     </Text>
   );
 }

@@ -13,11 +13,11 @@ interface ReadDescription {
 /** Returns a function that describes a finished read by the dates that it has. */
 export function useReadDescription(): (dates: ReadDates) => ReadDescription {
   const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { formatDate, formatDetails } = useLocalization();
   return ({ startedAt, finishedAt }) => ({
     label: finishedAt
       ? t('bookDetail.finishedOn', { date: formatDate(finishedAt) })
-      : t('status.finished'),
+      : formatDetails([t('status.finished'), t('dateField.empty')]),
     description: startedAt ? t('bookDetail.startedOn', { date: formatDate(startedAt) }) : undefined,
   });
 }

@@ -10,6 +10,7 @@ import { OrnamentDivider } from '@/components/layout/OrnamentDivider';
 import { StackScreen } from '@/components/layout/StackScreen';
 import type { Book } from '@/domain/book';
 import type { Quote } from '@/domain/quote';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 import { useQuoteForm } from '../hooks/useQuoteForm';
 
@@ -17,6 +18,7 @@ import { DeleteQuoteButton } from './DeleteQuoteButton';
 
 export function QuoteForm({ book, quote }: { book: Book; quote: Quote | null }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { control, isSaving, saveQuote, shareQuote, closeForm } = useQuoteForm(book, quote);
 
   return (
@@ -34,7 +36,7 @@ export function QuoteForm({ book, quote }: { book: Book; quote: Quote | null }):
         font="italic"
         multiline
         autoFocus={quote === null}
-        style={{ minHeight: 160 }}
+        style={{ minHeight: isLargeText ? 320 : 160 }}
       />
       <FormTextField
         control={control}

@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Text } from '@/components/Text';
 import { MAX_DIARY_TEXT_LENGTH } from '@/domain/session';
 import { countCharacters } from '@/domain/text';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 import type { SessionFormValues } from '../sessionForm';
 
@@ -34,6 +35,7 @@ function CharacterCounter({ control }: DiarySectionProps): ReactNode {
 
 export function DiarySection({ control }: DiarySectionProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field: moodField } = useController({ control, name: 'mood' });
   const { field: coordinatesField } = useController({ control, name: 'coordinates' });
 
@@ -53,7 +55,7 @@ export function DiarySection({ control }: DiarySectionProps): ReactNode {
           control={control}
           name="placeName"
           label={t('diary.place')}
-          placeholder={t('diary.placePlaceholder')}
+          placeholder={isLargeText ? t('diary.place') : t('diary.placePlaceholder')}
           isLabelHidden
         />
         <LocationField value={coordinatesField.value} onChange={coordinatesField.onChange} />

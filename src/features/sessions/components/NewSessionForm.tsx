@@ -35,8 +35,15 @@ export function NewSessionForm({ book }: { book: Book }): ReactNode {
   const bookTimer = activeTimer?.bookId === book.id ? activeTimer : null;
   const otherTimer = bookTimer === null ? activeTimer : null;
   const isManual = mode === 'manual';
-  const { control, isSaving, isTimerStopped, isTimerTooLong, stopTimer, saveSession } =
-    useNewSessionForm(book, { bookTimer, isManual });
+  const {
+    control,
+    isSaving,
+    hasTimeFields,
+    isTimerStopped,
+    isTimerTooLong,
+    stopTimer,
+    saveSession,
+  } = useNewSessionForm(book, { bookTimer, isManual });
 
   return (
     <StackScreen
@@ -77,7 +84,7 @@ export function NewSessionForm({ book }: { book: Book }): ReactNode {
         <Notice icon={Timer01Icon} message={t('sessions.timer.keptSeparately')} />
       )}
       {isTimerTooLong && <Notice icon={Timer01Icon} message={t('sessions.timer.tooLong')} />}
-      {(isManual || isTimerStopped) && <TimeFields control={control} />}
+      {hasTimeFields && <TimeFields control={control} />}
       <PageFields source={{ book, entry: null }} control={control} />
       <OrnamentDivider />
       <DiarySection control={control} />

@@ -6,8 +6,11 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { AdaptiveRow } from '@/components/layout/AdaptiveRow';
 import { Notice } from '@/components/states/Notice';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/themes/useFontScale';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
 import {
+  hasPageFields,
   needsPageCount,
   parsePages,
   type SessionFormSource,
@@ -21,10 +24,24 @@ interface PageFieldsProps {
 
 export function PageFields({ source, control }: PageFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const [startPage, endPage] = useWatch({ control, name: ['startPage', 'endPage'] });
   const pages = parsePages({ startPage, endPage });
   const readPageCount = pages.endPage - pages.startPage;
+  const isCounterInField = !isLargeText && !isNarrowWindow;
+  const counter = readPageCount > 0 && (
+    <Text
+      variant="footnote"
+      color="textSecondary"
+      align="end"
+      className={isCounterInField ? 'max-w-[64%]' : '-my-2'}
+    >
+      {t('common.pageCount', { count: readPageCount })}
+    </Text>
+  );
 
+  if (!hasPageFields(source)) return null;
   return (
     <>
       <AdaptiveRow>
@@ -43,15 +60,10 @@ export function PageFields({ source, control }: PageFieldsProps): ReactNode {
           label={t('sessions.endPage')}
           inputMode="numeric"
           selectTextOnFocus
-          endAccessory={
-            readPageCount > 0 && (
-              <Text variant="footnote" color="textSecondary" align="end" className="max-w-[58%]">
-                {t('common.pageCount', { count: readPageCount })}
-              </Text>
-            )
-          }
+          endAccessory={isCounterInField && counter}
         />
       </AdaptiveRow>
+      {!isCounterInField && counter}
       {needsPageCount(source, { startPage, endPage }) && (
         <>
           <Notice message={t('pageInput.beyondPageCount', { pageCount: source.book.pageCount })} />

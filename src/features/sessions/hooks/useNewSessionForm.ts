@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 
 import { createSession } from '@/database/sessionRepository';
 import type { Book } from '@/domain/book';
+import { isTrackedByTime } from '@/domain/bookProgress';
 import { toLocalDate } from '@/domain/localDate';
 import { getTimerMinutes, type ReadingTimer } from '@/domain/readingTimer';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -22,6 +23,8 @@ interface NewSessionOptions {
 interface NewSessionForm {
   control: Control<SessionFormValues>;
   isSaving: boolean;
+  /** If false, the date and minutes come from the timer. */
+  hasTimeFields: boolean;
   /** A stopped timer is paused, and its date and minutes are editable in the form. */
   isTimerStopped: boolean;
   isTimerTooLong: boolean;
@@ -41,6 +44,7 @@ export function useNewSessionForm(
   const isTimerStopped = bookTimer !== null && bookTimer === stoppedTimer;
   // The timer that this session consumes. Manual mode uses it only if Stop has filled the form.
   const timer = isManual && !isTimerStopped ? null : bookTimer;
+  const hasTimeFields = isManual || isTimerStopped || (timer === null && isTrackedByTime(book));
 
   const { form, isSaving, submitForm } = useSessionForm(
     { book, entry: null },
@@ -74,8 +78,7 @@ export function useNewSessionForm(
   }
 
   async function saveSession(): Promise<void> {
-    const areTimeFieldsVisible = isManual || isTimerStopped;
-    if (!areTimeFieldsVisible) {
+    if (!hasTimeFields) {
       if (timer !== null && getMinutes() === null) return stopTimer(timer);
       copyTimerToForm();
     }
@@ -85,6 +88,7 @@ export function useNewSessionForm(
   return {
     control: form.control,
     isSaving,
+    hasTimeFields,
     isTimerStopped,
     isTimerTooLong: isTimerStopped && getMinutes() === null,
     stopTimer,

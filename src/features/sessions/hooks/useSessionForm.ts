@@ -66,7 +66,8 @@ export function useSessionForm(
     if (book === null) return;
     toast.showSuccess(t('sessions.saved'));
     closeForm();
-    if (draft.fields.endPage === book.pageCount) void offerFinish(book);
+    const { endPage } = draft.fields;
+    if (endPage === book.pageCount && endPage !== source.entry?.endPage) void offerFinish(book);
   }
 
   return {

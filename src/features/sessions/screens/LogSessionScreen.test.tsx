@@ -41,6 +41,12 @@ describe('a manual session', () => {
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   });
 
+  it('starts at page 0 in a finished book', async () => {
+    await openManualForm({ status: 'finished', currentPage: 300 });
+
+    expect(screen.getByLabelText('From page')).toHaveDisplayValue('0');
+  });
+
   it('clears the end page error when the start page is corrected', async () => {
     await openManualForm();
     await fillField('To page', '40');
@@ -106,9 +112,9 @@ describe('a stored session', () => {
     text: 'Rain',
   } as const;
 
-  async function openStoredSession() {
+  async function openStoredSession(bookFields?: Partial<Book>) {
     const context = await renderBookDetail(
-      { currentPage: 210 },
+      { currentPage: 210, ...bookFields },
       {
         sessions: [session],
         diaryEntries: [buildDiaryEntry({ sessionId: session.id, ...diaryFields })],
@@ -126,6 +132,15 @@ describe('a stored session', () => {
 
     await screen.findByText('Session saved');
     expect(await readJournal(context)).toEqual([{ ...session, ...diaryFields }]);
+  });
+
+  it('does not ask "Mark as finished?" again when its end page is unchanged', async () => {
+    await openStoredSession({ pageCount: 210 });
+
+    await pressControl('Save session');
+
+    await screen.findByText('Session saved');
+    expect(screen.queryByText('Mark as finished?')).toBeNull();
   });
 
   it('lowers the current page when its end page is corrected', async () => {
