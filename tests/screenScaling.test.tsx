@@ -4,7 +4,7 @@ import { LIBRARY_VIEWS, type LibraryView } from '@/domain/settings';
 import { createStores } from '@/stores/stores';
 
 import { buildBooks, buildQuote, buildShelf } from './builders';
-import { fillField, renderApp } from './renderApp';
+import { fillField, pressControl, renderApp } from './renderApp';
 import { createTestContext, type TestContext } from './testContext';
 
 /** Every book is on one shelf, and matches the query "book" in its title, notes and quote. */
@@ -49,6 +49,29 @@ async function openSearchResults(context: TestContext) {
   await screen.findByLabelText('Show more, Books');
 }
 
+/** Finishes every book in March of the current year first. */
+async function openStats(context: TestContext) {
+  await context.database
+    .updateTable('books')
+    .set({ status: 'finished', finishedAt: '2026-03-10' })
+    .execute();
+  context.billing.control.setValue('active');
+  await renderApp(context, 'stats');
+  await screen.findByText('Reading days');
+}
+
+async function openMonthSheet(context: TestContext) {
+  await openStats(context);
+  await pressControl(/^March, /);
+  await screen.findByRole('button', { name: 'Show more' });
+}
+
+async function openYearlyReview(context: TestContext) {
+  await openStats(context);
+  await pressControl(/^Yearly review/);
+  await screen.findByText('My year in books');
+}
+
 describe.each([
   ...LIBRARY_VIEWS.map((view) => [
     `the Library’s ${view} view`,
@@ -56,6 +79,9 @@ describe.each([
   ]),
   ['Shelves', openShelves],
   ['Search', openSearchResults],
+  ['Stats', openStats],
+  ['a month in Stats', openMonthSheet],
+  ['the Yearly Review', openYearlyReview],
 ])('%s', (_screenName, openScreen) => {
   it('mounts as many views and runs as many statements for 3,000 books as for 300', async () => {
     const smallLibraryCost = await measureScreen(300, openScreen);

@@ -15,7 +15,10 @@ export default async function visitYearlyReview({
 
   await openReview();
   await captureState('card');
-  await page.getByText(t('yearlyReview.topRated')).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('yearlyReview.topRated'))
+    .last()
+    .evaluate((element) => element.scrollIntoView());
   await captureState('highlights');
   await pressControl(t('stats.year'));
   await captureState('year-sheet');

@@ -1,9 +1,10 @@
 import { DEFAULT_BOOK_FIELDS } from '@/domain/book';
-import { buildBook, buildShelf } from '@tests/builders';
+import { buildBook, buildSession, buildShelf } from '@tests/builders';
 import { expectAtomicWrite } from '@tests/faultInjection';
 import { createTestContext } from '@tests/testContext';
 
 import { createBook, findDuplicateBook, saveBookEdit } from './bookEditRepository';
+import { getBook } from './bookReads';
 
 describe('findDuplicateBook', () => {
   it('finds a non-Latin title in another case', async () => {
@@ -41,6 +42,17 @@ describe('createBook', () => {
 });
 
 describe('saveBookEdit', () => {
+  it('restores currentPage from the sessions when a finished book returns to Reading', async () => {
+    const context = await createTestContext({
+      books: [buildBook({ id: 'book', status: 'finished', pageCount: 300, currentPage: 300 })],
+      sessions: [buildSession({ bookId: 'book', endPage: 120 })],
+    });
+
+    await saveBookEdit(context, { bookId: 'book', changes: { status: 'reading' } });
+
+    expect((await getBook(context.database, 'book')).currentPage).toBe(120);
+  });
+
   it('is atomic', async () => {
     const context = await createTestContext({
       books: [buildBook({ id: 'book', status: 'finished' })],

@@ -8,6 +8,7 @@ import { buildNewBook, insertBooks, writeBookChange } from './bookRepository';
 import { BOOK_COLUMNS, toBook } from './bookRows';
 import { archiveFinishedRead } from './bookStatusRepository';
 import type { Database, WriteContext } from './schema';
+import { getMaxEndPages } from './sessionReads';
 import { replaceBookShelves } from './shelfRepository';
 
 export interface NewBook {
@@ -65,7 +66,14 @@ export function saveBookEdit(
     if (shouldKeepFinishedRead && storedBook.status === 'finished') {
       await archiveFinishedRead(transaction, storedBook, ids.createId());
     }
-    const changedBook = applyBookEdit(storedBook, changes);
+    const isReopened = storedBook.status === 'finished' && changes.status === 'reading';
+    // Finished overwrites `currentPage`, so a book finished by mistake takes it from its sessions.
+    const restoredPage =
+      isReopened && !shouldKeepFinishedRead
+        ? (await getMaxEndPages(transaction, [bookId])).get(bookId)
+        : undefined;
+    const currentPage = restoredPage ?? storedBook.currentPage;
+    const changedBook = applyBookEdit({ ...storedBook, currentPage }, changes);
     await writeBookChange(transaction, { storedBook, changedBook }, clock.getNow());
     if (shelfIds !== undefined) await replaceBookShelves(transaction, bookId, shelfIds);
 

@@ -30,6 +30,12 @@ describe('createFormatters', () => {
     expect(getFormatters('de').formatNumber(7912.25)).toBe('7.912,3');
   });
 
+  it('isolates each detail in a right-to-left language', () => {
+    expect(getFormatters('ar').formatDetails(['Emma', null, '25'])).toBe(
+      '\u200f\u2068Emma\u2069 · \u200f\u206825\u2069',
+    );
+  });
+
   it.each([
     [45, '45 min'],
     [120, '2 h'],

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
 import { isGenreId } from '@/domain/genres';
-import type { LanguageTag } from '@/domain/languages';
+import { isRightToLeftLanguage, type LanguageTag } from '@/domain/languages';
 import { getLocalYear, parseLocalDate, type LocalDate } from '@/domain/localDate';
 
 import { LANGUAGES } from './languageResources';
@@ -35,6 +35,15 @@ const MONTH_PATTERNS = { narrow: 'LLLLL', abbreviated: 'LLL', wide: 'LLLL' };
 const WEEKDAY_PATTERNS = { narrow: 'ccccc', wide: 'cccc' };
 /** 1 January of this year is a Sunday. */
 const REFERENCE_YEAR = 2023;
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Without isolation, a Latin `text` takes an adjacent number into its own direction. */
+function isolateInRightToLeftText(text: string): string {
+  return `${RIGHT_TO_LEFT_MARK}${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
 
 export function createFormatters(language: LanguageTag, t: TFunction): Formatters {
   const locale = LANGUAGES[language].loadDateLocale();
@@ -78,7 +87,11 @@ export function createFormatters(language: LanguageTag, t: TFunction): Formatter
     formatWeekday: (weekday, width) =>
       formatPattern(new Date(REFERENCE_YEAR, 0, 1 + weekday), WEEKDAY_PATTERNS[width]),
     formatList: (items) => items.join(t('common.listSeparator')),
-    formatDetails: (parts) => parts.filter(Boolean).join(' · '),
+    formatDetails: (parts) =>
+      parts
+        .filter((part): part is string => Boolean(part))
+        .map((part) => (isRightToLeftLanguage(language) ? isolateInRightToLeftText(part) : part))
+        .join(' · '),
     formatGenre: (genre) => (isGenreId(genre) ? t(`genre.${genre}`) : genre),
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/themes/useFontScale';
 
 import type { BookFieldProps } from './bookFieldProps';
@@ -11,27 +12,44 @@ import type { BookFieldProps } from './bookFieldProps';
 export function EditionFields({ control }: BookFieldProps): ReactNode {
   const { t } = useTranslation();
   const isRow = !useIsLargeText();
+  const pageCountLabel = t('editBook.pageCount');
+  const isbnLabel = t('bookDetail.facts.isbn');
 
   return (
-    <View className={clsx('gap-3', isRow && 'flex-row')}>
-      <FormTextField
-        control={control}
-        name="pageCount"
-        label={t('editBook.pageCount')}
-        inputMode="numeric"
-        className={clsx(isRow && 'w-1/3')}
-      />
-      {/* Not the numeric keypad: an ISBN-10 can end in X. */}
-      <FormTextField
-        control={control}
-        name="isbn"
-        label={t('bookDetail.facts.isbn')}
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-        className={clsx(isRow && 'flex-1')}
-      />
+    <View className="gap-1.5">
+      {/* Labels in different scripts differ in height. In their own row, they keep the inputs level. */}
+      {isRow && (
+        <View className="flex-row items-center gap-3">
+          <Text variant="overline" color="textSecondary" className="w-1/3">
+            {pageCountLabel}
+          </Text>
+          <Text variant="overline" color="textSecondary" className="flex-1">
+            {isbnLabel}
+          </Text>
+        </View>
+      )}
+      <View className={clsx('gap-3', isRow && 'flex-row')}>
+        <FormTextField
+          control={control}
+          name="pageCount"
+          label={pageCountLabel}
+          isLabelHidden={isRow}
+          inputMode="numeric"
+          className={clsx(isRow && 'w-1/3')}
+        />
+        {/* Not the numeric keypad: an ISBN-10 can end in X. */}
+        <FormTextField
+          control={control}
+          name="isbn"
+          label={isbnLabel}
+          isLabelHidden={isRow}
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+          className={clsx(isRow && 'flex-1')}
+        />
+      </View>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { ToggleChip } from '@/components/controls/ToggleChip';
 import { Field } from '@/components/forms/Field';
 import { BOOK_FORMATS } from '@/domain/book';
 
@@ -15,12 +16,17 @@ export function FormatField({ control }: BookFieldProps): ReactNode {
 
   return (
     <Field label={label}>
-      <SegmentedControl
-        label={label}
-        options={BOOK_FORMATS.map((value) => ({ value, label: t(`format.${value}`) }))}
-        value={format}
-        onChange={setFormat}
-      />
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {BOOK_FORMATS.map((value) => (
+          <ToggleChip
+            key={value}
+            role="radio"
+            label={t(`format.${value}`)}
+            isChecked={value === format}
+            onPress={() => setFormat(value)}
+          />
+        ))}
+      </View>
     </Field>
   );
 }

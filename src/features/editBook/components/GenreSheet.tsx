@@ -58,8 +58,6 @@ export function GenreSheet({ genres, onChange, onClose }: GenreSheetProps): Reac
     >
       <TextField
         label={t('editBook.genreField')}
-        isLabelHidden
-        placeholder={t('editBook.genreField')}
         value={text}
         onChangeText={setText}
         maxLength={MAX_GENRE_LENGTH}

@@ -13,6 +13,7 @@ import { useCoverSearch } from '../hooks/useCoverSearch';
 
 import { CoverPreviewRow } from './CoverPreviewRow';
 import { CoverSearchSummary } from './CoverSearchSummary';
+import { WakeLock } from './WakeLock';
 
 export interface CoverSearchScope {
   candidateCount: number;
@@ -49,6 +50,7 @@ export function CoverSearchView({ candidateCount, previewBookIds }: CoverSearchS
 
   return (
     <StackScreen title={t('settings.findCovers')} exit="back" footer={renderAction()}>
+      {status === 'running' && <WakeLock />}
       <EmptyState
         illustration={<CoverPreviewRow bookIds={previewBookIds} />}
         title={title}

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { getBook } from '@/database/bookReads';
 import { buildBook } from '@tests/builders';
 import { flushUpdates, pressControl, renderApp } from '@tests/renderApp';
 import { createTestContext, type TestContext } from '@tests/testContext';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 async function openFindCovers(isbn: string | null = '9780141439686') {
   const context = await createTestContext({ books: [buildBook({ id: 'book', isbn })] });
@@ -69,6 +72,17 @@ describe('FindCoversScreen', () => {
     await pressControl('Try again');
 
     expect(await screen.findByText('All done')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake during the search', async () => {
+    const { catalogue } = await openFindCovers();
+    catalogue.control.setValue('pending');
+    jest.mocked(useKeepAwake).mockClear();
+
+    await pressControl('Start looking');
+    await screen.findByText('Finding covers…');
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('cancels without waiting for a pending lookup', async () => {

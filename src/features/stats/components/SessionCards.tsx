@@ -16,11 +16,12 @@ export function SessionCards({ stats, today }: { stats: YearStats; today: LocalD
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useLocalization();
   const { year, currentStreak, longestStreak, totalMinutes, readingDays, moodCounts } = stats;
-  // Hours with one decimal fit a half-width tile. Hours and minutes do not.
+  const hours = totalMinutes / 60;
+  // A half-width tile fits three digits and one unit, so hours and minutes do not fit.
   const timeRead =
-    totalMinutes < 60
+    hours < 1
       ? formatDuration(totalMinutes)
-      : t('duration.hours', { hours: totalMinutes / 60, maximumFractionDigits: 1 });
+      : t('duration.hours', { hours, maximumFractionDigits: hours < 100 ? 1 : 0 });
 
   return (
     <>

@@ -176,6 +176,14 @@ describe('advanced stats with Pro', () => {
     },
   );
 
+  it('rounds the time read to whole hours from 100 hours', async () => {
+    const dates = Array(10).fill('2026-06-15');
+
+    await openStats(buildSessionHistory(dates, { durationMin: 604 }), 'active');
+
+    expect(await screen.findByLabelText('Time read, 101 h')).toBeOnTheScreen();
+  });
+
   it('does not page the calendar beyond the current month', async () => {
     await openStats({}, 'active');
 

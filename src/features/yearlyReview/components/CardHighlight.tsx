@@ -17,10 +17,10 @@ export function CardHighlight({ label, book, detail, rating }: ReviewHighlight):
       accessible
       role="group"
       aria-label={formatList([label, book.title, detail])}
-      className="shrink grow basis-[140px] flex-row items-center justify-center gap-2"
+      className="min-w-[136px] shrink flex-row items-center gap-2"
     >
       <ReviewCover book={book} width={COVER_WIDTHS.thumbnail} />
-      <View className="min-w-[88px] shrink items-start gap-0.5">
+      <View className="shrink items-start gap-0.5">
         <CardText variant="label" align="auto">
           {label}
         </CardText>

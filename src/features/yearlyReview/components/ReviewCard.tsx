@@ -17,6 +17,8 @@ const SCREEN_MARGIN = 20;
 const MAX_CARD_WIDTH = 400;
 /** The distance from the card's edge to its content: borders, margin and padding. */
 const CONTENT_INSET = 24;
+/** Below this content width, the highlights are stacked. */
+const MIN_HIGHLIGHT_ROW_WIDTH = 284;
 
 interface ReviewCardProps {
   review: YearlyReview;
@@ -28,6 +30,7 @@ export function ReviewCard({ review, captureRef }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDigits, formatNumber } = useLocalization();
   const width = Math.min(useWindowDimensions().width - 2 * SCREEN_MARGIN, MAX_CARD_WIDTH);
+  const contentWidth = width - 2 * CONTENT_INSET;
   const totals = listTotals(review, t);
   const highlights = listHighlights(review, t);
 
@@ -48,7 +51,7 @@ export function ReviewCard({ review, captureRef }: ReviewCardProps): ReactNode {
             <Collage
               books={review.collageBooks}
               totalBookCount={review.distinctBookCount}
-              width={width - 2 * CONTENT_INSET}
+              width={contentWidth}
             />
           )}
           {totals.length > 0 && (
@@ -63,7 +66,13 @@ export function ReviewCard({ review, captureRef }: ReviewCardProps): ReactNode {
           )}
           <OrnamentDivider />
           {highlights.length > 0 && (
-            <View className="flex-row flex-wrap gap-x-1.5 gap-y-3">
+            <View
+              className={
+                contentWidth < MIN_HIGHLIGHT_ROW_WIDTH
+                  ? 'max-w-full gap-3 self-center'
+                  : 'flex-row justify-around gap-2'
+              }
+            >
               {highlights.map((highlight) => (
                 <CardHighlight key={highlight.label} {...highlight} />
               ))}
