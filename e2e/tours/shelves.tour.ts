@@ -1,6 +1,7 @@
 import type { TourContext } from './tour';
 
 export default async function visitShelves({
+  page,
   t,
   openApp,
   pressControl,
@@ -14,7 +15,7 @@ export default async function visitShelves({
   await pressControl(t('common.delete'));
   await captureState('delete');
   await pressControl(t('common.cancel'));
-  await pressControl('Book club');
+  await page.getByText('Book club', { exact: true }).click();
   await captureState('open');
 
   await pressControl(t('tabs.Shelves'), 'tab');

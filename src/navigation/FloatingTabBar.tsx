@@ -18,11 +18,13 @@ import { Text } from '@/components/Text';
 import { TimerBar } from '@/features/sessions/components/TimerBar';
 import { SHADOWS } from '@/themes/themes';
 import { useTheme } from '@/themes/ThemeScope';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
 import type { TabParamList } from './routes';
 import { TabIndicator } from './TabIndicator';
 
 const EDGE_MARGIN = 16;
+const NARROW_SIDE_MARGIN = 6;
 
 const TAB_ICONS: Record<keyof TabParamList, IconData> = {
   Library: Book02Icon,
@@ -35,6 +37,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconData> = {
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
@@ -42,7 +45,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       pointerEvents="box-none"
       className="absolute bottom-0 w-full gap-2"
       style={{
-        paddingHorizontal: EDGE_MARGIN,
+        paddingHorizontal: isNarrowWindow ? NARROW_SIDE_MARGIN : EDGE_MARGIN,
         paddingBottom: Math.max(insets.bottom, EDGE_MARGIN),
       }}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}

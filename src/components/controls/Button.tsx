@@ -25,6 +25,8 @@ interface ButtonProps {
   onPress: () => unknown;
   variant?: ButtonVariant;
   icon?: IconData;
+  /** The alignment of a label that wraps. */
+  labelAlign?: 'start' | 'center';
   isDisabled?: boolean;
   isBusy?: boolean;
   /** The accessible name, where `label` alone is ambiguous. */
@@ -37,6 +39,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  labelAlign = 'center',
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
@@ -72,7 +75,7 @@ export function Button({
         variant={variant === 'link' ? 'caption' : 'body'}
         font="strong"
         color={color}
-        align="center"
+        align={labelAlign}
         className="shrink"
       >
         {label}

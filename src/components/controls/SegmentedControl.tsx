@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useWrapDetection } from '@/components/useWrapDetection';
 import { useIsLargeText } from '@/themes/useFontScale';
 
 import type { SingleSelectProps } from './option';
@@ -15,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SingleSelectProps<Value>): ReactNode {
   const isLargeText = useIsLargeText();
+  const { hasWrapped, detectWrap } = useWrapDetection();
 
   return (
     <View
@@ -31,7 +33,8 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 grow p-[3px]"
+            onLayout={detectWrap}
+            className={clsx('min-h-11 grow p-[3px]', hasWrapped && 'min-w-[40%]')}
           >
             <View
               className={clsx(

@@ -1,12 +1,15 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type HostInstance } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonVariant } from '@/components/controls/Button';
 import { Text } from '@/components/Text';
 
 import { Overlay } from './Overlay';
+
+/** At large text sizes the text and the buttons scroll separately, so that both are in view. */
+const MAX_BUTTONS_HEIGHT_RATIO = 0.42;
 
 export interface DialogText {
   title: string;
@@ -23,6 +26,7 @@ export interface DialogProps extends DialogText {
 export function Dialog({ title, message, cancelLabel, buttons, onCancel }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const titleRef = useRef<HostInstance>(null);
 
   return (
@@ -33,7 +37,7 @@ export function Dialog({ title, message, cancelLabel, buttons, onCancel }: Dialo
       >
         <ScrollView
           className="grow-0"
-          contentContainerClassName="gap-2 p-5"
+          contentContainerClassName="gap-2 px-5 pb-2 pt-5"
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
         >
@@ -45,18 +49,24 @@ export function Dialog({ title, message, cancelLabel, buttons, onCancel }: Dialo
               {message}
             </Text>
           )}
-          <View className="mt-3 gap-2">
-            {buttons.map((button) => (
-              <Button key={button.label} {...button} />
-            ))}
-            {cancelLabel !== null && (
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                onPress={onCancel}
-              />
-            )}
-          </View>
+        </ScrollView>
+        <ScrollView
+          className="mt-3 shrink-0 grow-0"
+          style={{ maxHeight: windowHeight * MAX_BUTTONS_HEIGHT_RATIO }}
+          contentContainerClassName="gap-2 px-5 pb-5"
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} />
+          ))}
+          {cancelLabel !== null && (
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          )}
         </ScrollView>
       </View>
     </Overlay>

@@ -133,8 +133,9 @@ describe('a sheet', () => {
   it('closes on the VoiceOver escape gesture', async () => {
     await renderShelves();
     await pressControl('Options for Poetry');
+    const [sheet] = screen.container.queryAll(({ props }) => 'onAccessibilityEscape' in props);
 
-    await fireEvent(screen.getByRole('button', { name: 'Rename' }), 'accessibilityEscape');
+    await fireEvent(sheet, 'accessibilityEscape');
 
     expect(getOverlayWindows()).toEqual([]);
   });

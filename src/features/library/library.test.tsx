@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { startTimer } from '@/domain/readingTimer';
 import { LIBRARY_VIEWS } from '@/domain/settings';
@@ -91,6 +92,18 @@ describe('the Library filters', () => {
     await pressControl('Reading, 1', 'tab');
 
     expect(getDisplayedTitles()).toEqual(['Emma']);
+  });
+
+  it('center the selected status tab', async () => {
+    await renderApp(await createTestContext(LIBRARY));
+    const windowCenter = Dimensions.get('window').width / 2;
+    await fireEvent(screen.getByRole('tab', { name: /^DNF/ }), 'layout', {
+      nativeEvent: { layout: { x: windowCenter + 100, width: 60 } },
+    });
+
+    await pressControl(/^DNF/, 'tab');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 150 });
   });
 
   it('limit the books to a shelf', async () => {

@@ -15,19 +15,24 @@ export function useAddBookButtonInset(): number {
   return useTabBarInset() + BUTTON_SIZE;
 }
 
-export function AddBookButton(): ReactNode {
+/** A floating action button, or a bare icon for the header. */
+export function AddBookButton({ isFloating = true }: { isFloating?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runWhenUnlocked } = useProGate('addBook');
   const bottom = useTabBarInset();
+  const buttonProps = {
+    label: t('library.addBook'),
+    icon: Add01Icon,
+    onPress: () => runWhenUnlocked(() => navigation.navigate('AddBook')),
+  };
 
+  if (!isFloating) return <IconButton {...buttonProps} size={24} />;
   return (
     <IconButton
-      label={t('library.addBook')}
-      icon={Add01Icon}
+      {...buttonProps}
       size={28}
       color="onBrand"
-      onPress={() => runWhenUnlocked(() => navigation.navigate('AddBook'))}
       className="absolute end-5 rounded-tabBar bg-brand"
       style={[SHADOWS.floating, { bottom, width: BUTTON_SIZE, height: BUTTON_SIZE }]}
     />

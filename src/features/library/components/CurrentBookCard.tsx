@@ -25,15 +25,18 @@ const COVER_WIDTH = { regular: 82, narrow: 62 };
 function ProgressSummary({ page, total, percent }: VisibleProgress): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useLocalization();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
         <Text variant="footnote" color="textSecondary" className="shrink">
           {t('common.pageOfTotal', { page, total })}
         </Text>
-        <Text variant="footnote" font="strong" color="brandText">
-          {formatPercent(percent)}
-        </Text>
+        {!isNarrowWindow && (
+          <Text variant="footnote" font="strong" color="brandText">
+            {formatPercent(percent)}
+          </Text>
+        )}
       </View>
       <ProgressBar percent={percent} />
     </View>

@@ -8,6 +8,8 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { ErrorState } from '@/components/states/ErrorState';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { LibraryParams } from '@/domain/routeParams';
+import { useIsLargeText } from '@/themes/useFontScale';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
 import { AddBookButton, useAddBookButtonInset } from '../components/AddBookButton';
 import { EmptyLibrary } from '../components/EmptyLibrary';
@@ -20,6 +22,8 @@ type LibraryScreenProps = BottomTabScreenProps<{ Library: LibraryParams | undefi
 export function LibraryScreen({ route, navigation }: LibraryScreenProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useAddBookButtonInset();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const overviewQuery = useLibraryOverviewQuery(route.params?.shelfId);
 
   if (overviewQuery.isSuccess && overviewQuery.data.bookCount > 0) {
@@ -33,9 +37,14 @@ export function LibraryScreen({ route, navigation }: LibraryScreenProps): ReactN
       </Screen>
     );
   }
+
+  // Where the empty state fills the screen, a floating button would cover its text.
+  const canFloatButton = !isLargeText && !isNarrowWindow;
   return (
     <Screen>
-      <TabHeader title={t('tabs.Library')} />
+      <TabHeader title={t('tabs.Library')}>
+        {overviewQuery.isSuccess && !canFloatButton && <AddBookButton isFloating={false} />}
+      </TabHeader>
       <ScrollView
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
       >
@@ -43,7 +52,7 @@ export function LibraryScreen({ route, navigation }: LibraryScreenProps): ReactN
         {overviewQuery.isError && <ErrorState onRetry={overviewQuery.refetch} />}
         {overviewQuery.isSuccess && <EmptyLibrary />}
       </ScrollView>
-      {overviewQuery.isSuccess && <AddBookButton />}
+      {overviewQuery.isSuccess && canFloatButton && <AddBookButton />}
     </Screen>
   );
 }

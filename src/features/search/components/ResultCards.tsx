@@ -15,6 +15,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useToday } from '@/stores/useClockValue';
 import { useTheme } from '@/themes/ThemeScope';
 import { useIsLargeText } from '@/themes/useFontScale';
+import { useIsNarrowWindow } from '@/themes/useIsNarrowWindow';
 
 import { renderHighlightedRuns } from './renderHighlightedRuns';
 
@@ -33,6 +34,8 @@ export function BookResultCard({
   const { formatList } = useLocalization();
   const theme = useTheme();
   const isLargeText = useIsLargeText();
+  const isChipBelowTitle = useIsNarrowWindow() || isLargeText;
+  const statusChip = <StatusChip status={book.status} />;
 
   return (
     <Pressable
@@ -46,18 +49,15 @@ export function BookResultCard({
     >
       <BookCover book={book} width={COVER_WIDTHS.thumbnail} />
       <View className={isLargeText ? 'self-stretch' : 'flex-1'}>
-        <Text variant="subheading" numberOfLines={3}>
-          {renderHighlightedRuns(excerpt, theme)}
-        </Text>
+        <Text variant="subheading">{renderHighlightedRuns(excerpt, theme)}</Text>
         {book.authors.length > 0 && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {renderHighlightedRuns(highlightTerms(formatList(book.authors), terms), theme)}
           </Text>
         )}
+        {isChipBelowTitle && <View className="mt-1.5 items-start">{statusChip}</View>}
       </View>
-      <View className={isLargeText ? 'max-w-full' : 'max-w-[38%]'}>
-        <StatusChip status={book.status} />
-      </View>
+      {!isChipBelowTitle && <View className="max-w-[38%]">{statusChip}</View>}
     </Pressable>
   );
 }

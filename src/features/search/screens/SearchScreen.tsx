@@ -13,6 +13,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { useTabBarInset } from '@/components/layout/useTabBarInset';
 import type { SearchResult } from '@/database/searchRepository';
 import type { BookDetailFocus } from '@/domain/routeParams';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 import { RecentSearches } from '../components/RecentSearches';
 import { SearchResultList } from '../components/SearchResultList';
@@ -37,6 +38,7 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useTabBarInset();
+  const isLargeText = useIsLargeText();
   const { addQuery } = useRecentSearches();
   const [inputText, setInputText] = useState('');
   const query = useDeferredValue(inputText.trim());
@@ -53,7 +55,7 @@ export function SearchScreen(): ReactNode {
       <TextField
         label={t('search.fieldLabel')}
         isLabelHidden
-        placeholder={t('search.fieldLabel')}
+        placeholder={isLargeText ? t('tabs.Search') : t('search.fieldLabel')}
         value={inputText}
         onChangeText={setInputText}
         onSubmitEditing={() => addQuery(inputText)}

@@ -1,3 +1,4 @@
+import MinusSignIcon from '@hugeicons/core-free-icons/MinusSignIcon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { Icon } from '@/components/Icon';
 
 interface SelectionMarkProps {
   /** Undefined hides the mark. */
-  isSelected: boolean | undefined;
+  isSelected: boolean | 'mixed' | undefined;
   className?: string;
 }
 
@@ -21,7 +22,13 @@ export function SelectionMark({ isSelected, className }: SelectionMarkProps): Re
         className,
       )}
     >
-      {isSelected && <Icon icon={Tick02Icon} size={17} color="onBrand" />}
+      {isSelected && (
+        <Icon
+          icon={isSelected === 'mixed' ? MinusSignIcon : Tick02Icon}
+          size={17}
+          color="onBrand"
+        />
+      )}
     </View>
   );
 }

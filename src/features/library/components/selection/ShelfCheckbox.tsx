@@ -23,16 +23,17 @@ export function ShelfCheckbox({
   const { t } = useTranslation();
   const isChecked = memberCount === selectedCount;
   const isMixed = memberCount > 0 && !isChecked;
+  const checkedState = isMixed ? 'mixed' : isChecked;
 
   return (
     <Pressable
       role="checkbox"
       label={name}
-      aria-checked={isMixed ? 'mixed' : isChecked}
+      aria-checked={checkedState}
       onPress={onPress}
       className="min-h-[50px] flex-row items-center gap-2.5 py-2 active:opacity-70"
     >
-      <SelectionMark isSelected={isChecked} />
+      <SelectionMark isSelected={checkedState} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text font={isChecked ? 'strong' : 'regular'} className="shrink">
           {name}
