@@ -1,15 +1,31 @@
 import type { NodeSql } from '@dev/node/nodeSql';
 
-/** Returns the rows of every table, search tables included, by table name. */
-export function dumpTables({ sqlite }: NodeSql): Record<string, unknown[]> {
-  const tableNames = sqlite
+/** A search table stores no text, so this joins the indexed terms of each entry with spaces. */
+function listSearchEntries({ sqlite }: NodeSql, tableName: string): unknown[] {
+  sqlite.exec(`create virtual table temp.terms using fts5vocab(main, ${tableName}, instance)`);
+  const entries = sqlite
     .prepare(
-      `select name from pragma_table_list where type in ('table', 'virtual') and name not like 'sqlite%'`,
+      `select doc as rowid, group_concat(term, ' ' order by offset) as text from terms group by doc`,
     )
-    .pluck()
+    .all();
+  sqlite.exec('drop table terms');
+  return entries;
+}
+
+/** Returns the rows of every table, search tables included, by table name. */
+export function dumpTables(sql: NodeSql): Record<string, unknown[]> {
+  const tables = sql.sqlite
+    .prepare<[], { name: string; type: string }>(
+      `select name, type from pragma_table_list where type in ('table', 'virtual') and name not like 'sqlite%'`,
+    )
     .all();
   return Object.fromEntries(
-    tableNames.map((name) => [name, sqlite.prepare(`select * from ${name}`).all()]),
+    tables.map(({ name, type }) => [
+      name,
+      type === 'virtual'
+        ? listSearchEntries(sql, name)
+        : sql.sqlite.prepare(`select * from ${name}`).all(),
+    ]),
   );
 }
 

@@ -12,7 +12,7 @@ import { insertRows } from './bulkSql';
 import { insertQuotes } from './quoteRepository';
 import { countRows } from './rowCounts';
 import type { BookRow, Database, DatabaseTransaction, Schema } from './schema';
-import type { SearchTableName } from './searchIndex';
+import { deleteAllSearchEntries } from './searchIndex';
 import { insertDiaryEntries } from './sessionRepository';
 import { insertShelves } from './shelfRepository';
 
@@ -51,7 +51,6 @@ const ROW_INSERTERS: { [Table in BackupTable]: RowInserter<BackupRows[Table]> } 
 export const BACKUP_TABLES = Object.keys(ROW_INSERTERS) as BackupTable[];
 
 const PAGE_ROW_COUNT = 1000;
-const SEARCH_TABLES: SearchTableName[] = ['bookSearch', 'noteSearch', 'quoteSearch', 'diarySearch'];
 
 export async function countBackupRows(database: Database): Promise<RowCounts> {
   const rowCounts: Partial<RowCounts> = {};
@@ -93,6 +92,6 @@ export function insertBackupRows<Table extends BackupTable>(
 
 export async function deleteAllRows(transaction: DatabaseTransaction): Promise<void> {
   // Dependent tables first, so that the per-row triggers and cascades find nothing to delete.
-  for (const table of [...BACKUP_TABLES, ...SEARCH_TABLES].reverse())
-    await transaction.deleteFrom(table).execute();
+  await deleteAllSearchEntries(transaction);
+  for (const table of [...BACKUP_TABLES].reverse()) await transaction.deleteFrom(table).execute();
 }

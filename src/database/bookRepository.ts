@@ -33,7 +33,7 @@ export async function insertBooks(
   await insertRows(
     transaction,
     'books',
-    books.map((book, index) => ({ ...toBookRow(book), rowId: firstRowId + index })),
+    books.map((book, index) => Object.assign(toBookRow(book), { rowId: firstRowId + index })),
   );
   await insertSearchEntries(
     transaction,

@@ -4,23 +4,21 @@ import { getShelfNameKey } from '@/domain/shelf';
 
 import { insertBooks } from './bookRepository';
 import { parseStringArray } from './bookRows';
-import { insertRows, selectValues } from './bulkSql';
+import { insertRows } from './bulkSql';
 import { insertQuotes } from './quoteRepository';
-import type { Database, DatabaseTransaction, WriteContext } from './schema';
-import { appendShelves } from './shelfRepository';
+import type { Database, DatabaseTransaction, Schema, WriteContext } from './schema';
+import { appendShelves, listShelves } from './shelfRepository';
 
 interface BookIdentity extends Pick<Book, 'title' | 'authors' | 'isbn' | 'coverPath'> {
   rowId: number;
 }
 
-export interface ImportedBook {
-  book: Book;
+export interface ImportBatch {
+  books: Book[];
   pastReads: PastRead[];
   quotes: Quote[];
-  shelfNames: string[];
+  bookShelves: Schema['bookShelves'][];
 }
-
-type ImportContext = Omit<WriteContext, 'database'> & { isPro: boolean };
 
 /** Returns the fields that identify up to `limit` books after `afterRowId`. */
 export async function listBookIdentities(
@@ -37,50 +35,37 @@ export async function listBookIdentities(
   return rows.map((row) => ({ ...row, authors: parseStringArray(row.authors) }));
 }
 
-/** Puts each book on its `shelfNames`, and creates the shelves that do not exist. */
-async function insertShelfLinks(
-  transaction: DatabaseTransaction,
-  context: ImportContext,
-  importedBooks: ImportedBook[],
-): Promise<void> {
-  const groupsByKey = new Map<string, { name: string; bookIds: string[] }>();
-  for (const { book, shelfNames } of importedBooks) {
-    for (const name of shelfNames) {
-      const key = getShelfNameKey(name);
-      const group = groupsByKey.get(key) ?? { name, bookIds: [] };
-      group.bookIds.push(book.id);
-      groupsByKey.set(key, group);
-    }
-  }
-
-  const storedShelves = await transaction
-    .selectFrom('shelves')
-    .select(['id', 'name', 'nameKey'])
-    .where('nameKey', 'in', selectValues([...groupsByKey.keys()]))
-    .execute();
-  const storedKeys = new Set(storedShelves.map(({ nameKey }) => nameKey));
-  const newNames = [...groupsByKey].flatMap(([key, { name }]) => (storedKeys.has(key) ? [] : name));
-  const newShelves = await appendShelves(transaction, context, newNames);
-
-  const links = [...storedShelves, ...newShelves].flatMap(({ id: shelfId, name }) => {
-    const bookIds = groupsByKey.get(getShelfNameKey(name))?.bookIds ?? [];
-    return bookIds.map((bookId) => ({ bookId, shelfId }));
-  });
-  await insertRows(transaction, 'bookShelves', links);
+/** Returns those of `names` that no stored shelf has. */
+export async function listNewShelfNames(database: Database, names: string[]): Promise<string[]> {
+  const storedShelves = await listShelves(database);
+  const storedKeys = new Set(storedShelves.map(({ name }) => getShelfNameKey(name)));
+  return names.filter((name) => !storedKeys.has(getShelfNameKey(name)));
 }
 
-/** Inserts and indexes one batch of an import. */
-export async function insertImportedBooks(
+/** Returns the id of the shelf with each of `names`, and creates the shelves that do not exist. */
+export async function findOrCreateShelves(
   transaction: DatabaseTransaction,
-  context: ImportContext,
-  importedBooks: ImportedBook[],
-): Promise<void> {
-  const books = importedBooks.map(({ book }) => book);
-  const pastReads = importedBooks.flatMap((importedBook) => importedBook.pastReads);
-  const quotes = importedBooks.flatMap((importedBook) => importedBook.quotes);
+  context: Omit<WriteContext, 'database'>,
+  names: string[],
+): Promise<Map<string, string>> {
+  await appendShelves(transaction, context, await listNewShelfNames(transaction, names));
 
-  await insertBooks(transaction, books, context);
+  const namesByKey = new Map(names.map((name) => [getShelfNameKey(name), name]));
+  const shelfIdsByName = new Map<string, string>();
+  for (const shelf of await listShelves(transaction)) {
+    const name = namesByKey.get(getShelfNameKey(shelf.name));
+    if (name !== undefined) shelfIdsByName.set(name, shelf.id);
+  }
+  return shelfIdsByName;
+}
+
+export async function insertImportBatch(
+  transaction: DatabaseTransaction,
+  { books, pastReads, quotes, bookShelves }: ImportBatch,
+  access: { isPro: boolean },
+): Promise<void> {
+  await insertBooks(transaction, books, access);
   await insertRows(transaction, 'pastReads', pastReads);
-  await insertQuotes(transaction, quotes);
-  await insertShelfLinks(transaction, context, importedBooks);
+  await insertRows(transaction, 'bookShelves', bookShelves);
+  if (quotes.length > 0) await insertQuotes(transaction, quotes);
 }

@@ -3,6 +3,7 @@ import { array, assert, asyncProperty, constantFrom, nat, oneof, record, string 
 import { DEFAULT_BOOK_FIELDS } from '@/domain/book';
 import { toIndexedText } from '@/domain/searchText';
 import { deleteCoverFiles, getCoverUri } from '@/services/coverFiles';
+import { buildBook } from '@tests/builders';
 import { dumpTables } from '@tests/faultInjection';
 import { createTestContext } from '@tests/testContext';
 
@@ -10,6 +11,7 @@ import { createBook, saveBookEdit } from './bookEditRepository';
 import { deleteBooks, updateBook } from './bookRepository';
 import { changeBookStatus } from './bookStatusRepository';
 import { createQuote, deleteQuote, updateQuote } from './quoteRepository';
+import { SEARCH_TABLES } from './searchIndex';
 import { createSession, deleteSession, updateSession } from './sessionRepository';
 
 const SHELF = { id: 'shelf', name: 'Shelf', sortIndex: 0, createdAt: '2026-01-01T00:00:00.000Z' };
@@ -100,17 +102,27 @@ function checkAfterWrites(checkContext) {
 }
 
 function rebuildEntries(rows, getText) {
-  return rows
-    .filter((row) => getText(row) !== '')
-    .map((row) => ({ rowid: row.rowId, text: toIndexedText(getText(row)) }));
+  return rows.flatMap((row) => {
+    const terms = toIndexedText(getText(row))
+      .toLowerCase()
+      .match(/[\p{L}\p{N}\p{M}]+/gu);
+    return terms === null ? [] : { rowid: row.rowId, text: terms.join(' ') };
+  });
 }
+
+describe('the search index', () => {
+  it('separates the words around an emoji', async () => {
+    const { sql } = await createTestContext({ books: [buildBook({ notes: 'Wow🥰Loved it' })] });
+
+    expect(dumpTables(sql).noteSearch).toMatchObject([{ text: 'wow loved it' }]);
+  });
+});
 
 describe('after any sequence of creates, edits and deletes', () => {
   it('the search index equals one rebuilt from the tables', async () => {
-    await checkAfterWrites(({ sql }, { books, quotes, diaryEntries }) => {
-      const storedEntries = ['bookSearch', 'noteSearch', 'quoteSearch', 'diarySearch'].map(
-        (table) => sql.sqlite.prepare(`select rowid, text from ${table}`).all(),
-      );
+    await checkAfterWrites((_context, tables) => {
+      const { books, quotes, diaryEntries } = tables;
+      const storedEntries = SEARCH_TABLES.map((table) => tables[table]);
 
       expect(storedEntries).toEqual([
         rebuildEntries(

@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
+
 import { toIndexedText } from '@/domain/searchText';
 
 import { insertRows, selectValues } from './bulkSql';
 import type { DatabaseTransaction } from './schema';
 
-export type SearchTableName = 'bookSearch' | 'noteSearch' | 'quoteSearch' | 'diarySearch';
+export const SEARCH_TABLES = ['bookSearch', 'noteSearch', 'quoteSearch', 'diarySearch'] as const;
+export type SearchTableName = (typeof SEARCH_TABLES)[number];
 
 export interface SearchEntry {
   /** The `rowId` of the source row. */
@@ -27,6 +30,14 @@ export async function insertSearchEntries(
     .filter(({ text }) => text !== '')
     .map(({ rowId, text }) => ({ rowid: rowId, text: toIndexedText(text) }));
   await insertRows(transaction, table, rows);
+}
+
+export async function deleteAllSearchEntries(transaction: DatabaseTransaction): Promise<void> {
+  for (const table of SEARCH_TABLES) {
+    await sql`insert into ${sql.id(table)} (${sql.id(table)}) values ('delete-all')`.execute(
+      transaction,
+    );
+  }
 }
 
 /** Re-indexes the text of updated rows. */

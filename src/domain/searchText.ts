@@ -1,4 +1,9 @@
-const NON_ASCII = /[\u0080-\uffff]/;
+import { memoize } from './memoize';
+
+/** From an apostrophe or non-ASCII character to the next ASCII letter. Other text needs no change. */
+const UNNORMALIZED_RUN = /['`\u0080-\uffff][^A-Za-z]*/g;
+/** The runs of Latin text, such as `é` or `” `, are this short and repeat often. */
+const MAX_CACHED_RUN_LENGTH = 3;
 
 /** Latin, Greek, Cyrillic, Hebrew and Arabic marks. Indic, Thai and kana marks change the word. */
 const IGNORED_MARKS =
@@ -30,10 +35,11 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 const UNSEGMENTED_CHARACTERS =
   /[\u0e00-\u0e7f\u3005\u3040-\u30ff\u3400-\u4dbf\u4e00-\u9fff\uac00-\ud7af]|[\ud840-\ud8bf][\udc00-\udfff]/g;
 
-/** Removes case, accents and apostrophes. Applied to both the index and the query. */
-export function normalizeSearchText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase().replace(APOSTROPHES, '');
-  return text
+/** SQLite's tokenizer reads a symbol that is newer than Unicode 6.1, such as 🥰, as part of a word. */
+const WORD_SEPARATORS = /[^\p{L}\p{N}\p{M}]/gu;
+
+function normalizeUnicode(run: string): string {
+  return run
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_MARKS, '')
@@ -42,11 +48,26 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
+function cacheShortRuns(convertRun: (run: string) => string): (run: string) => string {
+  const convertShortRun = memoize(convertRun);
+  return (run) => (run.length <= MAX_CACHED_RUN_LENGTH ? convertShortRun(run) : convertRun(run));
+}
+
+const normalizeRun = cacheShortRuns(normalizeUnicode);
+const toIndexedRun = cacheShortRuns((run) =>
+  normalizeUnicode(run).replace(WORD_SEPARATORS, ' ').replace(UNSEGMENTED_CHARACTERS, ' $& '),
+);
+
+/** Removes case, accents and apostrophes. Applied to both the index and the query. */
+export function normalizeSearchText(text: string): string {
+  return text.toLowerCase().replace(UNNORMALIZED_RUN, normalizeRun);
+}
+
 export function hasUnsegmentedScript(text: string): boolean {
   return text.search(UNSEGMENTED_CHARACTERS) !== -1;
 }
 
-/** Returns `text` as the full-text index stores it. */
+/** Returns `text` for the full-text tokenizer, which folds the case of ASCII letters itself. */
 export function toIndexedText(text: string): string {
-  return normalizeSearchText(text).replace(UNSEGMENTED_CHARACTERS, ' $& ');
+  return text.replace(UNNORMALIZED_RUN, toIndexedRun);
 }

@@ -3,8 +3,8 @@ import { normalizeSearchText } from './searchText';
 const LEADING_PUNCTUATION = /^[\s"“”„«»‹›([{¡¿.…#*_—–「『《-]+/;
 const LEADING_ARTICLE = /^(the|an|a)\s+(?=\S)/i;
 const NAME_SUFFIX = /,?\s+(jr|sr|ii|iii|iv|ph\.?d|m\.?d)\.?$/i;
-/** A capitalised particle starts the surname (Le Guin). A lower-case one does not (de Beauvoir). */
-const SURNAME_PARTICLE = /^(Le|La|De|Del|Della|Di|Du|Van|Von|St\.?)$/;
+/** The space before the last word, or before a capitalised particle: Le Guin, but not de Beauvoir. */
+const SURNAME_START = /\s(?:(?:Le|La|De|Del|Della|Di|Du|Van|Von|St\.?)\s|\S+$)/;
 const NUMBER_WIDTH = 10;
 /** The highest code point, which sorts after every name. */
 const MISSING_AUTHOR_KEY = '\u{10ffff}';
@@ -23,10 +23,7 @@ export function getAuthorSortKey(authors: string[]): string {
   if (!name) return MISSING_AUTHOR_KEY;
   if (name.includes(',')) return normalizeSearchText(name.replace(/\s*,\s*/, ' '));
 
-  const words = name.split(/\s+/);
-  const particleIndex = words.findIndex((word, index) => index > 0 && SURNAME_PARTICLE.test(word));
-  const surnameIndex = particleIndex === -1 ? words.length - 1 : particleIndex;
-  return normalizeSearchText(
-    [...words.slice(surnameIndex), ...words.slice(0, surnameIndex)].join(' '),
-  );
+  const spaceIndex = name.search(SURNAME_START);
+  if (spaceIndex === -1) return normalizeSearchText(name);
+  return normalizeSearchText(`${name.slice(spaceIndex + 1)} ${name.slice(0, spaceIndex)}`);
 }

@@ -1,4 +1,5 @@
-const NON_ASCII = /[\u0080-\uffff]/;
+/** For every other character, `toLowerCase` is a complete case fold. */
+const NEEDS_FULL_CASE_FOLD = /[\u00b5\u00df\u0100-\uffff]/;
 
 /** Trims `text` and replaces each whitespace run with one space. Keeps zero-width joiners. */
 export function collapseWhitespace(text: string): string {
@@ -15,6 +16,6 @@ export function countCharacters(text: string): number {
  * The round trip through upper case unifies ß with ss, ς with σ and ı with i.
  */
 export function foldCase(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (!NEEDS_FULL_CASE_FOLD.test(text)) return text.toLowerCase();
   return text.toLowerCase().toUpperCase().toLowerCase().replaceAll('i\u0307', 'i').normalize('NFC');
 }

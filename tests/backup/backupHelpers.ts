@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { BACKUP_TABLES } from '@/database/backupRepository';
+import { SEARCH_TABLES } from '@/database/searchIndex';
 import { restoreBackup } from '@/features/backup/restoreBackup';
 import { validateBackup } from '@/features/backup/validateBackup';
 import { writeBackup } from '@/features/backup/writeBackup';
@@ -20,8 +21,6 @@ import {
 } from '../builders';
 import { dumpTables } from '../faultInjection';
 import { createTestContext, type TestContext } from '../testContext';
-
-const SEARCH_TABLES = ['bookSearch', 'noteSearch', 'quoteSearch', 'diarySearch'];
 
 /** Returns one book named `title`, with a cover and a row in each table that references it. */
 export function buildLibrary(title: string): LibraryData {

@@ -38,15 +38,15 @@ describe('a process that is killed during an import', () => {
   it.each(['afterFirstBatch', 'beforeCommit'])('leaves the library unchanged %s', (killPoint) => {
     const initialTables = readTables();
 
-    importUntilKilled({ rowCount: 500, killPoint });
+    importUntilKilled({ rowCount: 700, killPoint });
 
     expect(readTables()).toEqual(initialTables);
   });
 
   it('leaves every book stored and indexed afterCommit', () => {
-    importUntilKilled({ rowCount: 500, killPoint: 'afterCommit' });
+    importUntilKilled({ rowCount: 700, killPoint: 'afterCommit' });
 
     const { books, bookSearch } = readTables();
-    expect([books.length, bookSearch.length]).toEqual([501, 501]);
+    expect([books.length, bookSearch.length]).toEqual([701, 701]);
   });
 });

@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
-const SLICE_DURATION_MS = 20;
+const SLICE_DURATION_MS = 40;
 
 interface TimeSliceOptions {
   signal?: AbortSignal;

@@ -1,3 +1,8 @@
+/** In a CHECK constraint, `in (…)` builds a temporary table for each row, and `or` does not. */
+function checkOneOf(column: string, values: string[]): string {
+  return `check (${values.map((value) => `${column} = '${value}'`).join(' or ')})`;
+}
+
 export const BOOK_STATEMENTS = [
   `create table books (
     rowId integer primary key,
@@ -6,18 +11,18 @@ export const BOOK_STATEMENTS = [
     authors text not null check (json_type(authors) = 'array'),
     isbn text check (length(isbn) = 13),
     pageCount integer check (pageCount > 0),
-    format text not null check (format in ('print', 'ebook', 'audio', 'comic', 'other')),
+    format text not null ${checkOneOf('format', ['print', 'ebook', 'audio', 'comic', 'other'])},
     genres text not null check (json_type(genres) = 'array'),
     coverPath text,
     coverUrl text,
-    status text not null check (status in ('want', 'reading', 'finished', 'dnf')),
+    status text not null ${checkOneOf('status', ['want', 'reading', 'finished', 'dnf'])},
     currentPage integer not null check (currentPage >= 0) check (currentPage <= pageCount),
     rating real check (rating between 0.5 and 5 and rating * 2 = round(rating * 2)),
     notes text not null,
     startedAt text check (startedAt is date(startedAt)),
     finishedAt text check (finishedAt is date(finishedAt)),
     dnfAt text check (dnfAt is date(dnfAt)),
-    source text not null check (source in ('manual', 'catalogue', 'import')),
+    source text not null ${checkOneOf('source', ['manual', 'catalogue', 'import'])},
     progressAt text,
     createdAt text not null,
     updatedAt text not null,

@@ -14,7 +14,7 @@ export const DECKLE_FORMAT: SourceFormat = {
   readFields(getCell) {
     const getText: CellGetter = (column) =>
       removeControlCharacters(unescapeFormula(getCell(column)));
-    const { status, shelfNames } = readShelving(getText('status') || getText('exclusiveShelf'), []);
+    const { status, shelfNames } = readShelving(getText('status') || getText('exclusiveShelf'), '');
 
     return {
       title: cleanName(getText('title')),

@@ -1,21 +1,22 @@
 import { SHARED_HEADERS } from '@/domain/csv/headers';
 
-import { cleanMultilineText, cleanName, splitAuthorNames, splitNames } from '../values/cellText';
-import { convertReviewToText } from '../values/reviewText';
+import { cleanMultilineText, cleanName, splitAuthorNames } from '../values/cellText';
+import { convertLineBreakTags, convertReviewToText } from '../values/reviewText';
 import { readShelving } from '../values/shelving';
 
 import type { CellGetter, SourceFormat } from './sourceFormat';
 
 function joinNotes(review: string, privateNotes: string): string {
-  if (review === '' && privateNotes === '') return '';
-  return [convertReviewToText(review), privateNotes]
-    .map(cleanMultilineText)
-    .filter((text) => text !== '')
-    .join('\n\n');
+  const reviewText = review === '' ? '' : cleanMultilineText(convertReviewToText(review));
+  if (privateNotes === '') return reviewText;
+  return `${reviewText}\n\n${cleanMultilineText(convertLineBreakTags(privateNotes))}`.trim();
 }
 
 function readAuthors(getCell: CellGetter): string[] {
   const firstAuthor = cleanName(getCell('author'));
+  if (getCell('authors') === '' && getCell('additionalAuthors') === '') {
+    return firstAuthor === '' ? [] : [firstAuthor];
+  }
   return [firstAuthor]
     .concat(splitAuthorNames(getCell('authors')), splitAuthorNames(getCell('additionalAuthors')))
     .filter((name, index, names) => name !== '' && names.indexOf(name) === index);
@@ -33,7 +34,7 @@ export const GOODREADS_FORMAT: SourceFormat = {
   readFields(getCell) {
     const { status, shelfNames } = readShelving(
       getCell('exclusiveShelf') || getCell('status'),
-      splitNames(getCell('bookshelves') || getCell('shelves').replaceAll(';', ',')),
+      getCell('bookshelves') || getCell('shelves').replaceAll(';', ','),
     );
     return {
       title: cleanName(getCell('title')),

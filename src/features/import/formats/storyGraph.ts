@@ -1,10 +1,4 @@
-import {
-  cleanMultilineText,
-  cleanName,
-  splitAuthorNames,
-  splitNames,
-  toKeyword,
-} from '../values/cellText';
+import { cleanMultilineText, cleanName, splitAuthorNames, toKeyword } from '../values/cellText';
 import { convertReviewToText } from '../values/reviewText';
 import { readShelving } from '../values/shelving';
 
@@ -28,7 +22,7 @@ export const STORYGRAPH_FORMAT: SourceFormat = {
 
   readFields(getCell) {
     const statusCell = getCell('status');
-    const { status, shelfNames } = readShelving(statusCell, splitNames(getCell('bookshelves')));
+    const { status, shelfNames } = readShelving(statusCell, getCell('bookshelves'));
     return {
       title: cleanName(getCell('title')),
       authors: splitAuthorNames(getCell('authors') || getCell('author')),

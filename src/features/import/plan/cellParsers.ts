@@ -1,9 +1,9 @@
 import { MAX_PAGE_COUNT, type BookFormat } from '@/domain/book';
+import { memoize } from '@/domain/memoize';
 
 import { parseBookFormat } from '../values/bookFormat';
 import { toValueText } from '../values/cellText';
 import { parseDate, type ParsedDate } from '../values/dates';
-import { memoizeByText } from '../values/memoizeByText';
 import { parseCount, parseRating } from '../values/numbers';
 
 const MAX_READ_COUNT = 999;
@@ -26,7 +26,7 @@ export interface CellParsers {
 function createCellParser<Value extends NonNullable<unknown>>(
   parseText: (text: string) => Value | null,
 ): (cell: string) => CellValue<Value> {
-  return memoizeByText<CellValue<Value>>((cell) => {
+  return memoize<string, CellValue<Value>>((cell) => {
     const text = toValueText(cell);
     if (text.length > MAX_VALUE_LENGTH) return UNREADABLE;
     return text === '' ? null : (parseText(text) ?? UNREADABLE);
@@ -40,6 +40,6 @@ export function createCellParsers(currentYear: number): CellParsers {
     parsePage: createCellParser((text) => parseCount(text, MAX_PAGE_COUNT)),
     parseReadCount: createCellParser((text) => parseCount(text, MAX_READ_COUNT)),
     parseRating: createCellParser(parseRating),
-    parseFormat: memoizeByText(parseBookFormat),
+    parseFormat: memoize(parseBookFormat),
   };
 }

@@ -15,16 +15,22 @@ export interface DateEvidence {
 export type DateOrderInference =
   { dateOrder: DateOrder; ambiguousDate: null } | { dateOrder: null; ambiguousDate: AmbiguousDate };
 
+function addDateEvidence(evidence: DateEvidence, date: ParsedDate | null, rowNumber: number): void {
+  if (date === null) return;
+  if (date.impliedOrder !== null) evidence.impliedOrders.add(date.impliedOrder);
+  if (date.dmy !== date.mdy) evidence.firstAmbiguousDate ??= { ...date, rowNumber };
+}
+
 export function collectDateEvidence(
   evidence: DateEvidence,
   { dateRead, dateAdded, readRanges }: ImportEntry,
   rowNumber: number,
 ): void {
-  const dates = [dateRead, dateAdded, ...readRanges.flatMap(({ start, end }) => [start, end])];
-  for (const date of dates) {
-    if (date === null) continue;
-    if (date.impliedOrder !== null) evidence.impliedOrders.add(date.impliedOrder);
-    if (date.dmy !== date.mdy) evidence.firstAmbiguousDate ??= { ...date, rowNumber };
+  addDateEvidence(evidence, dateRead, rowNumber);
+  addDateEvidence(evidence, dateAdded, rowNumber);
+  for (const { start, end } of readRanges) {
+    addDateEvidence(evidence, start, rowNumber);
+    addDateEvidence(evidence, end, rowNumber);
   }
 }
 

@@ -47,6 +47,11 @@ export function countRowsByStatus(rows: NewRow[]): Record<BookStatus, number> {
   return counts;
 }
 
+/** Returns the distinct shelf names of `rows`, in file order. */
+export function listShelfNames(rows: NewRow[]): string[] {
+  return [...new Set(rows.flatMap(({ entry }) => entry.shelfNames))];
+}
+
 export function countUnreadableValues(rows: NewRow[]): UnreadableCounts {
   const counts: UnreadableCounts = {};
   for (const kind of rows.flatMap(({ entry }) => entry.unreadableKinds)) {

@@ -1,8 +1,8 @@
+import { listNewShelfNames } from '@/database/importRepository';
 import { countRows } from '@/database/rowCounts';
-import type { Database, WriteContext } from '@/database/schema';
-import { listShelves } from '@/database/shelfRepository';
-import { getShelfNameKey } from '@/domain/shelf';
+import type { WriteContext } from '@/database/schema';
 import type { TaskOptions } from '@/services/taskOptions';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
 import type { ColumnLayout } from '../formats/columnLayout';
 import { parseTable, type TableRow } from '../table/parseTable';
@@ -11,8 +11,15 @@ import { cleanName } from '../values/cellText';
 
 import { createCellParsers } from './cellParsers';
 import { collectDateEvidence, inferDateOrder, type DateEvidence } from './dateOrder';
-import { addRowToIndex, findDuplicate, loadDuplicateIndex } from './duplicateIndex';
-import type { FailedRow, FailureReason, ImportPlan, NewRow, SkippedRow } from './importPlan';
+import { addRowUnlessDuplicate, loadDuplicateIndex } from './duplicateIndex';
+import {
+  listShelfNames,
+  type FailedRow,
+  type FailureReason,
+  type ImportPlan,
+  type NewRow,
+  type SkippedRow,
+} from './importPlan';
 import { readEntry, type ImportEntry } from './readEntry';
 import { assignShelfNames } from './shelfNames';
 
@@ -32,14 +39,6 @@ function toFailedRow({ rowNumber, cells }: TableRow, reason: FailureReason): Fai
   return { rowNumber, reason, excerpt: excerptCells.map(cleanName).join(', ') };
 }
 
-async function countNewShelves(database: Database, rows: NewRow[]): Promise<number> {
-  const storedKeys = new Set(
-    (await listShelves(database)).map(({ name }) => getShelfNameKey(name)),
-  );
-  const names = new Set(rows.flatMap(({ entry }) => entry.shelfNames));
-  return [...names].filter((name) => !storedKeys.has(getShelfNameKey(name))).length;
-}
-
 /** Decides what an import of the CSV `text` would do, without writing. Can reject with `CsvRefusalError`. */
 export async function planImport(
   { database, clock }: Pick<WriteContext, 'database' | 'clock'>,
@@ -47,7 +46,8 @@ export async function planImport(
   { signal, onProgress }: Partial<TaskOptions> = {},
 ): Promise<ImportPlan> {
   const duplicateIndex = await loadDuplicateIndex(database);
-  const { layout, rows } = await parseTable(text, signal);
+  await yieldToEventLoop();
+  const { layout, rows, lineCount } = parseTable(text);
   const parsers = createCellParsers(clock.getNow().getFullYear());
 
   const newRows: NewRow[] = [];
@@ -71,17 +71,16 @@ export async function planImport(
     for (const spelling of entry.shelfNames) shelfSpellings.add(spelling);
 
     const newRow = { rowNumber: row.rowNumber, entry };
-    const skippedRow = findDuplicate(duplicateIndex, newRow);
+    const skippedRow = addRowUnlessDuplicate(duplicateIndex, newRow);
     if (skippedRow === null) {
       newRows.push(newRow);
-      addRowToIndex(duplicateIndex, newRow);
     } else {
       skippedRows.push(skippedRow);
     }
   }
   await visitInTimeSlices(rows, classifyRow, {
     signal,
-    onYield: (visitedCount) => onProgress?.(visitedCount / rows.length),
+    onYield: (visitedCount) => onProgress?.(visitedCount / lineCount),
   });
 
   const namesBySpelling = assignShelfNames([...shelfSpellings]);
@@ -91,12 +90,14 @@ export async function planImport(
   }
   await visitInTimeSlices(newRows, applyShelfNames, { signal });
 
+  const newShelfNames = await listNewShelfNames(database, listShelfNames(newRows));
+
   return {
-    rowCount: rows.length,
+    rowCount: newRows.length + skippedRows.length + failedRows.length,
     newRows,
     skippedRows,
     failedRows,
-    newShelfCount: await countNewShelves(database, newRows),
+    newShelfCount: newShelfNames.length,
     storedBookCount: await countRows(database, 'books'),
     ...inferDateOrder(dateEvidence),
   };

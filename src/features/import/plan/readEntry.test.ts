@@ -80,12 +80,20 @@ describe('ISBNs', () => {
   it.each(['9.78E+12', '9780141439519', 'B00ABCDEFG'])('reads %s as no ISBN', async (cell) => {
     expect((await importRow({ ISBN13: cell })).book.isbn).toBeNull();
   });
+
+  it('ignores a rounded ISBN-13 that has a valid checksum', async () => {
+    const { book } = await importRow({ ISBN13: '9780200000000', ISBN: '0141439513' });
+
+    expect(book.isbn).toBe('9780141439518');
+  });
 });
 
 describe('formats', () => {
   it.each([
     ['Mass Market Paperback', 'print'],
     ['Library Binding', 'print'],
+    ['mass_market', 'print'],
+    ['Textbook Binding', 'print'],
     ['', 'print'],
     ['Nook', 'ebook'],
     ['E-Book', 'ebook'],
@@ -118,6 +126,18 @@ describe('text', () => {
     const { book } = await importRow({ 'My Review': 'Good.', 'Private Notes': 'Borrowed.' });
 
     expect(book.notes).toBe('Good.\n\nBorrowed.');
+  });
+
+  it('converts the line break tags of the private notes', async () => {
+    const { book } = await importRow({ 'Private Notes': 'Borrowed.<br/>Returned.' });
+
+    expect(book.notes).toBe('Borrowed.\nReturned.');
+  });
+
+  it('converts a carriage return entity to a line break', async () => {
+    const { book } = await importRow({ 'My Review': 'One&#13;&#10;Two' });
+
+    expect(book.notes).toBe('One\nTwo');
   });
 
   it('reads the headers of a typed table', async () => {

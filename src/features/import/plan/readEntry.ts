@@ -4,7 +4,7 @@ import type { ColumnLayout } from '../formats/columnLayout';
 import type { CellGetter, SourceFields } from '../formats/sourceFormat';
 import { splitDateRanges } from '../values/dateRanges';
 import type { ParsedDate } from '../values/dates';
-import { parseUnpaddedIsbn, toIsbnText } from '../values/isbnCell';
+import { parseIsbnText, toIsbnText } from '../values/isbnCell';
 
 import { UNREADABLE, type CellParsers, type CellValue } from './cellParsers';
 
@@ -33,12 +33,15 @@ export interface ImportEntry extends SourceFields {
   unreadableKinds: UnreadableKind[];
 }
 
-function parseIsbnCells(getCell: CellGetter): CellValue<string> {
-  const isbn13Text = toIsbnText(getCell('isbn13'));
-  const isbnText = toIsbnText(getCell('isbn'));
-  const isbn = parseUnpaddedIsbn(isbn13Text) ?? parseUnpaddedIsbn(isbnText);
+function parseIsbnCell(cell: string): CellValue<string> {
+  const text = toIsbnText(cell);
   // An ASIN or a placeholder starts with a letter, and is no damaged ISBN.
-  return isbn ?? (/^\d/.test(isbn13Text || isbnText) ? UNREADABLE : null);
+  return parseIsbnText(text) ?? (/^\d/.test(text) ? UNREADABLE : null);
+}
+
+function parseIsbnCells(getCell: CellGetter): CellValue<string> {
+  const isbn13 = parseIsbnCell(getCell('isbn13'));
+  return typeof isbn13 === 'string' ? isbn13 : (parseIsbnCell(getCell('isbn')) ?? isbn13);
 }
 
 function parseCurrentPage(

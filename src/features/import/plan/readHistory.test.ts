@@ -61,6 +61,20 @@ describe('Dates Read', () => {
     });
   });
 
+  it('makes Last Date Read the current read when Dates Read lists only an earlier one', async () => {
+    const history = await importHistory({
+      'Read Status': 'read',
+      'Last Date Read': '2025/02/20',
+      'Dates Read': '2023/05/02-2023/05/19',
+      'Read Count': '2',
+    });
+
+    expect(history).toMatchObject({
+      finishedAt: '2025-02-20',
+      pastReads: [{ finishedAt: '2023-05-19' }],
+    });
+  });
+
   it('does not repeat the past read that Last Date Read also dates', async () => {
     const history = await importHistory({
       'Read Status': 'currently-reading',

@@ -6,7 +6,7 @@ import type { ImportEntry } from './readEntry';
 
 type ReadDates = Pick<PastRead, 'startedAt' | 'finishedAt'>;
 
-interface ReadHistory extends Pick<BookFields, 'startedAt' | 'finishedAt' | 'dnfAt'> {
+export interface ReadHistory extends Pick<BookFields, 'startedAt' | 'finishedAt' | 'dnfAt'> {
   pastReads: ReadDates[];
 }
 
@@ -16,16 +16,22 @@ function getLatestDate({ startedAt, finishedAt }: ReadDates): string {
   return finishedAt ?? startedAt ?? '';
 }
 
-/** Returns the reads that the entry has dates for, oldest first. The last one is the current read. */
-function listDatedReads(entry: ImportEntry, dateOrder: DateOrder): ReadDates[] {
-  const dateRead = entry.dateRead?.[dateOrder] ?? null;
-  const reads = entry.readRanges
+/** Returns the reads of a Dates Read cell that have a date, oldest first. */
+function listRangeReads({ readRanges }: ImportEntry, dateOrder: DateOrder): ReadDates[] {
+  if (readRanges.length === 0) return [];
+  return readRanges
     .map(({ start, end }) => ({
       startedAt: start?.[dateOrder] ?? null,
       finishedAt: end?.[dateOrder] ?? null,
     }))
     .filter((read) => getLatestDate(read) !== '')
     .sort((first, second) => getLatestDate(first).localeCompare(getLatestDate(second)));
+}
+
+/** Returns the reads that the entry has dates for, oldest first. The last one is the current read. */
+function listDatedReads(entry: ImportEntry, dateOrder: DateOrder): ReadDates[] {
+  const dateRead = entry.dateRead?.[dateOrder] ?? null;
+  const reads = listRangeReads(entry, dateOrder);
   const earlierReads = reads.slice(0, -1);
   const latestRead = reads.at(-1) ?? UNDATED_READ;
 
@@ -33,6 +39,9 @@ function listDatedReads(entry: ImportEntry, dateOrder: DateOrder): ReadDates[] {
     return [...earlierReads, latestRead];
   }
   if (entry.status === 'finished' || entry.status === 'dnf') {
+    const isUnlistedRead =
+      entry.readCount > reads.length && dateRead > (latestRead.finishedAt ?? dateRead);
+    if (isUnlistedRead) return [...reads, { startedAt: null, finishedAt: dateRead }];
     return [...earlierReads, { ...latestRead, finishedAt: latestRead.finishedAt ?? dateRead }];
   }
   // The current read has not ended, so Date Read belongs to a past read.

@@ -14,23 +14,23 @@ export interface CsvHeader {
 }
 
 /**
- * Returns the line and delimiter that give a Title column and the most other known columns.
- * Titles, export details and a `sep=` line above the header have fewer, and so are passed over.
+ * Returns the first line with Title and another known column or, failing that, with Title alone.
+ * That passes over a title, export details and a `sep=` line, and never over an earlier table.
  */
 export function findHeader(lines: string[]): CsvHeader {
   const firstLineIndex = lines.findIndex((line) => line.trim() !== '');
   if (firstLineIndex === -1) throw new CsvRefusalError({ reason: 'emptyFile' });
 
-  const [header] = lines
+  const candidates = lines
     .slice(firstLineIndex, firstLineIndex + MAX_PREAMBLE_LINE_COUNT + 1)
     .map((line, index) => ({ line, lineIndex: firstLineIndex + index }))
     .filter(({ line }) => line.length <= MAX_HEADER_LENGTH && /title/i.test(line))
     .flatMap(({ line, lineIndex }) =>
       DELIMITERS.map((delimiter) => ({ cells: parseLine(line, delimiter), delimiter, lineIndex })),
     )
-    .filter(({ cells }) => cells.some(isTitleHeader))
-    .sort((first, second) => countKnownHeaders(second.cells) - countKnownHeaders(first.cells));
+    .filter(({ cells }) => cells.some(isTitleHeader));
 
+  const header = candidates.find(({ cells }) => countKnownHeaders(cells) > 1) ?? candidates[0];
   if (header === undefined) throw new CsvRefusalError({ reason: 'noTitleColumn' });
   return header;
 }

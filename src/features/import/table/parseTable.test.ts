@@ -9,6 +9,10 @@ const RECORDS = parse<string[]>(CLEAN_CSV.trim()).data;
 const [HEADER_LINE, ...ROW_LINES] = CLEAN_CSV.trim().split('\n');
 const THREE_COLUMNS = 'Title,Author,My Review';
 
+function parseRows(text: string) {
+  return [...parseTable(text).rows];
+}
+
 describe('a re-saved file', () => {
   it.each([
     ['a byte order mark', `\ufeff${CLEAN_CSV}`],
@@ -51,8 +55,8 @@ describe('quotes', () => {
     });
   });
 
-  it('keeps the rows after a quote that never closes', async () => {
-    const { rows } = await parseTable(`Title\n"Emma${'\nDracula'.repeat(1000)}`);
+  it('keeps the rows after a quote that never closes', () => {
+    const rows = parseRows(`Title\n"Emma${'\nDracula'.repeat(1000)}`);
 
     expect(rows.filter(({ defect }) => defect === null)).toHaveLength(1000);
   });
@@ -73,30 +77,30 @@ describe('quotes', () => {
     expect((await importCsv('Title\nThe 12" Single')).titles).toEqual(['The 12" Single']);
   });
 
-  it('accepts quoted cells whose text has a space before a quote', async () => {
-    const { rows } = await parseTable(`${THREE_COLUMNS}\n${unparse([['Emma', ' "', ', "']])}`);
+  it('accepts quoted cells whose text has a space before a quote', () => {
+    const rows = parseRows(`${THREE_COLUMNS}\n${unparse([['Emma', ' "', ', "']])}`);
 
     expect(rows).toMatchObject([{ cells: ['Emma', ' "', ', "'], defect: null }]);
   });
 
-  it('accepts a multi-line cell between cells that contain delimiters', async () => {
-    const { rows } = await parseTable(`${THREE_COLUMNS}\n"20,000 Leagues","Jules\nVerne","1,5"`);
+  it('accepts a multi-line cell between cells that contain delimiters', () => {
+    const rows = parseRows(`${THREE_COLUMNS}\n"20,000 Leagues","Jules\nVerne","1,5"`);
 
     expect(rows).toMatchObject([{ defect: null }]);
   });
 
-  it('reads a quoted cell of 1,000 lines', async () => {
+  it('reads a quoted cell of 1,000 lines', () => {
     const review = 'Line, with a comma\n'.repeat(1000);
 
-    const { rows } = await parseTable(`${THREE_COLUMNS}\nEmma,Austen,"${review}"`);
+    const rows = parseRows(`${THREE_COLUMNS}\nEmma,Austen,"${review}"`);
 
     expect(rows).toEqual([{ rowNumber: 2, cells: ['Emma', 'Austen', review], defect: null }]);
   });
 });
 
 describe('rows', () => {
-  it('numbers rows as a spreadsheet does', async () => {
-    const { rows } = await parseTable('My books\nTitle,My Review\nEmma,"One\nTwo"\n\nWalden,');
+  it('numbers rows as a spreadsheet does', () => {
+    const rows = parseRows('My books\nTitle,My Review\nEmma,"One\nTwo"\n\nWalden,');
 
     expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
   });
@@ -104,8 +108,8 @@ describe('rows', () => {
   it.each([
     ['an empty surplus cell', `${THREE_COLUMNS}\nPamela, or Virtue,Richardson,\nEmma,Austen,`],
     ['a cell under no header', 'Title,Author,\nPamela, or Virtue,Richardson\nEmma,Austen,'],
-  ])('fails a shifted row with %s', async (_name, text) => {
-    const { rows } = await parseTable(text);
+  ])('fails a shifted row with %s', (_name, text) => {
+    const rows = parseRows(text);
 
     expect(rows.map(({ defect }) => defect)).toEqual(['tooManyCells', null]);
   });
@@ -124,7 +128,8 @@ describe('refusals', () => {
     ['Subtitle,Author\nA Novel,Austen', { reason: 'noTitleColumn' }],
     ['Title,Author,title', { reason: 'repeatedColumn', header: 'Title' }],
     ['Title,Author\nEmma,Austen\nAuthor,Title', { reason: 'secondTable', rowNumber: 3 }],
+    ['Title,Author\nEmma,Austen\nTitle,Author,Rating', { reason: 'secondTable', rowNumber: 3 }],
   ])('refuses %j', async (text, refusal) => {
-    await expect(parseTable(text)).rejects.toMatchObject({ refusal });
+    await expect(importCsv(text)).rejects.toMatchObject({ refusal });
   });
 });

@@ -1,20 +1,18 @@
-import { yieldToEventLoop } from '@/services/yieldToEventLoop';
-
 import {
   countKnownHeaders,
   getColumnLayout,
   isTitleHeader,
   type ColumnLayout,
 } from '../formats/columnLayout';
-import { visitInTimeSlices } from '../timeSlices';
 import { toKeyword } from '../values/cellText';
 
 import { CsvRefusalError } from './CsvRefusalError';
-import { findHeader } from './findHeader';
+import { findHeader, type CsvHeader } from './findHeader';
 import { readRecords, type CsvRecord } from './readRecords';
 
 const CODE_FENCE = '```';
 const MIN_SECOND_HEADER_COLUMN_COUNT = 3;
+const SAMPLED_RECORD_COUNT = 100;
 
 export type RowDefect = 'strayQuote' | 'tooManyCells';
 
@@ -27,7 +25,10 @@ export interface TableRow {
 
 export interface CsvTable {
   layout: ColumnLayout;
-  rows: TableRow[];
+  /** Parsed on demand, so that the cells of a large file are never all in memory. Iterable once. */
+  rows: Iterable<TableRow>;
+  /** No `rowNumber` exceeds it. */
+  lineCount: number;
 }
 
 type NumberedRecord = CsvRecord & { rowNumber: number };
@@ -47,7 +48,8 @@ function getHeaderKey(cells: string[]): string {
 
 /** Throws if the record is a header with other columns, under which later rows would be misread. */
 function isRepeatedHeader({ cells, rowNumber }: NumberedRecord, headerCells: string[]): boolean {
-  if (!cells.some(isTitleHeader)) return false;
+  const startsWithBookId = Number(cells[0]) > 0;
+  if (startsWithBookId || !cells.some(isTitleHeader)) return false;
   if (getHeaderKey(cells) === getHeaderKey(headerCells)) return true;
 
   const knownCount = countKnownHeaders(cells);
@@ -58,54 +60,59 @@ function isRepeatedHeader({ cells, rowNumber }: NumberedRecord, headerCells: str
   return false;
 }
 
-/** Returns whether the file's writer ends every row, but not the header, with a delimiter. */
-function hasTrailingDelimiters(records: CsvRecord[], columnCount: number): boolean {
-  return (
-    records.length > 1 &&
-    records.every(({ cells }) => cells.length > columnCount && cells.at(-1) === '')
-  );
+/** Yields the records below `header`, except empty ones and repeats of the header. */
+function* readDataRecords(lines: string[], header: CsvHeader): Generator<NumberedRecord> {
+  const shape = { delimiter: header.delimiter, columnCount: header.cells.length };
+  // Elsewhere, the spaces around a note belong to it.
+  const isPadded = header.cells.some((cell) => cell.startsWith(' '));
+  let rowNumber = header.lineIndex + 1;
+
+  for (const { cells, isMalformed } of readRecords(lines.slice(header.lineIndex + 1), shape)) {
+    rowNumber++;
+    const record = {
+      cells: isPadded ? cells.map((cell) => cell.trim()) : cells,
+      isMalformed,
+      rowNumber,
+    };
+    if (!isEmptyRecord(cells) && !isRepeatedHeader(record, header.cells)) yield record;
+  }
 }
 
-function markDefects(records: NumberedRecord[], headerCells: string[]): TableRow[] {
-  const namedColumnCount = countUsedCells(headerCells);
-  const maxCellCount =
-    headerCells.length + (hasTrailingDelimiters(records, headerCells.length) ? 1 : 0);
+/** Returns whether the file's writer ends every row, but not the header, with a delimiter. */
+function hasTrailingDelimiters(lines: string[], header: CsvHeader): boolean {
+  let recordCount = 0;
+  for (const { cells } of readDataRecords(lines, header)) {
+    if (cells.length <= header.cells.length || cells.at(-1) !== '') return false;
+    if (++recordCount === SAMPLED_RECORD_COUNT) break;
+  }
+  return recordCount > 1;
+}
+
+function* readRows(lines: string[], header: CsvHeader): Generator<TableRow> {
+  const namedColumnCount = countUsedCells(header.cells);
+  const maxCellCount = header.cells.length + (hasTrailingDelimiters(lines, header) ? 1 : 0);
   let isInMalformedRow = false;
 
-  return records.map(({ rowNumber, cells, isMalformed }) => {
+  for (const { rowNumber, cells, isMalformed } of readDataRecords(lines, header)) {
     // Incomplete lines after a malformed one are the rest of its multi-line cell, not books.
     isInMalformedRow = isMalformed || (isInMalformedRow && cells.length < namedColumnCount);
-    if (isInMalformedRow) return { rowNumber, cells, defect: 'strayQuote' };
-
-    const hasTooManyCells = cells.length > maxCellCount || countUsedCells(cells) > namedColumnCount;
-    return { rowNumber, cells, defect: hasTooManyCells ? 'tooManyCells' : null };
-  });
+    if (isInMalformedRow) {
+      yield { rowNumber, cells, defect: 'strayQuote' };
+    } else if (cells.length > maxCellCount || countUsedCells(cells) > namedColumnCount) {
+      yield { rowNumber, cells, defect: 'tooManyCells' };
+    } else {
+      yield { rowNumber, cells, defect: null };
+    }
+  }
 }
 
-/** Splits `text` into its data rows. Rejects with `CsvRefusalError` if it has no usable header. */
-export async function parseTable(text: string, signal?: AbortSignal): Promise<CsvTable> {
-  await yieldToEventLoop();
+/** Splits `text` into its data rows. The call and the iteration can throw `CsvRefusalError`. */
+export function parseTable(text: string): CsvTable {
   const lines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
-  const { cells: headerCells, delimiter, lineIndex } = findHeader(lines);
-  const layout = getColumnLayout(headerCells);
-
-  // Elsewhere, the spaces around a note belong to it.
-  const isPadded = headerCells.some((cell) => cell.startsWith(' '));
-  const records: NumberedRecord[] = [];
-  let rowNumber = lineIndex + 1;
-  await visitInTimeSlices(
-    readRecords(lines.slice(lineIndex + 1), { delimiter, columnCount: headerCells.length }),
-    ({ cells, isMalformed }) => {
-      rowNumber++;
-      const record = {
-        cells: isPadded ? cells.map((cell) => cell.trim()) : cells,
-        isMalformed,
-        rowNumber,
-      };
-      if (!isEmptyRecord(cells) && !isRepeatedHeader(record, headerCells)) records.push(record);
-    },
-    { signal },
-  );
-  await yieldToEventLoop();
-  return { layout, rows: markDefects(records, headerCells) };
+  const header = findHeader(lines);
+  return {
+    layout: getColumnLayout(header.cells),
+    rows: readRows(lines, header),
+    lineCount: lines.length,
+  };
 }

@@ -26,7 +26,7 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 
 /** The result ends with an extra empty record, unless its last quote is unclosed. */
 function parseLines(lines: string[], delimiter: string): ParseResult<string[]> {
-  const text = removeSpacesBeforeQuotes(`${lines.join('\n')}\n`, delimiter);
+  const text = removeSpacesBeforeQuotes([...lines, ''].join('\n'), delimiter);
   return parse<string[]>(text, { delimiter, newline: '\n' });
 }
 

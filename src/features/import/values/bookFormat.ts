@@ -4,10 +4,10 @@ import type { BookFormat } from '@/domain/book';
 const FORMAT_PATTERNS: [BookFormat, RegExp][] = [
   ['audio', /audio|audible|mp3|\bcds?\b(?!.rom)|cassette|playaway|podcast|hörbuch/],
   ['comic', /comic|graphic|manga|webtoon|single issue/],
-  ['ebook', /kindle|\be.?book|nook|kobo|digital|electronic|epub|pdf|online/],
+  ['ebook', /kindle|\be.?book|nook|kobo|digital|electronic|epub|pdf|online|web.?novel|wattpad/],
   [
     'print',
-    /paper|hard|soft|print|mass market|board|library|bound|spiral|leather|cloth|pocket|chapbook|physical|taschenbuch|gebunden|broch|broschiert|poche|relié|tapa|capa|copertina/,
+    /paper|hard|soft|print|mass.?market|board|library|textbook|turtleback|roughcut|pamphlet|bound|spiral|leather|cloth|pocket|chapbook|physical|taschenbuch|gebunden|broch|broschiert|poche|relié|tapa|capa|copertina/,
   ],
 ];
 

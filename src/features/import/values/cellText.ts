@@ -5,6 +5,8 @@ import { toAsciiDigits } from '@/domain/wholeNumber';
 const CONTROL_CHARACTERS = /\u001b\[[\d;]*m|[\u0000-\u0008\u000e-\u001f\u007f]/g;
 /** Accents, Hangul jamo and kana voicing marks, which macOS stores as separate characters. */
 const DECOMPOSED_CHARACTER = /[\u0300-\u036f\u1160-\u11ff\u3099\u309a]/;
+/** Printable Latin text and its punctuation, which has neither of the above. */
+const CLEAN_TEXT = /^[\n -~\u00a0-\u02ff\u2010-\u2026]*$/;
 /** Words of printable Latin characters between single spaces, which need no cleaning. */
 const CLEAN_NAME = /^[!-~À-ɏ]+( [!-~À-ɏ]+)*$/;
 const KEYWORD_PUNCTUATION = /[\s!-/:-@[-`{-~‘’\u2010-\u2015]/g;
@@ -18,7 +20,8 @@ export function removeControlCharacters(text: string): string {
 
 /** Trims `text` and composes its accents. Keeps its line breaks. */
 export function cleanMultilineText(text: string): string {
-  const visibleText = removeControlCharacters(text).trim();
+  if (CLEAN_TEXT.test(text)) return text.trim();
+  const visibleText = removeControlCharacters(text).replace(/\r\n?/g, '\n').trim();
   // Unconditional NFC would also reorder the Arabic and Hebrew marks that the reader typed.
   return DECOMPOSED_CHARACTER.test(visibleText) ? visibleText.normalize('NFC') : visibleText;
 }

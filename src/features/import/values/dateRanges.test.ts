@@ -12,6 +12,13 @@ describe('splitDateRanges', () => {
     expect(splitDateRanges(cell)).toEqual([expectedRange]);
   });
 
+  it('keeps a read that has only a year apart from the read before it', () => {
+    expect(splitDateRanges('2023/05/19, 2021')).toEqual([
+      ['', '2023/05/19'],
+      ['', '2021'],
+    ]);
+  });
+
   it('splits a list at its commas', () => {
     expect(splitDateRanges('2023-05-19, 2025-02-20')).toEqual([
       ['', '2023-05-19'],

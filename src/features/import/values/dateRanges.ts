@@ -1,5 +1,5 @@
 /** A comma or semicolon, except the comma before the year in "Feb 20, 2025". */
-const RANGE_LIST_SEPARATOR = /;|,(?! *\d{4}(?:[ ,;–]|-\D|$))/;
+const RANGE_LIST_SEPARATOR = /;|(?<![a-z]\.? \d\d?(?:st|nd|rd|th)?),/i;
 const SPELLED_RANGE_SEPARATOR = / to | - |[–—]/;
 
 /** Returns the start and end of `range`. A single date is an end. A missing date is empty. */

@@ -11,6 +11,9 @@ describe('convertReviewToText', () => {
     ['<a href="https://example.com">My blog</a><img src="a.png">', 'My blog'],
     ['<spoiler>She marries.</spoiler>', 'She marries.'],
     ['[b:Emma|6969|Emma|Jane Austen] by [author:Jane Austen|1265]', 'Emma by Jane Austen'],
+    ['One<haml:newline/>Two', 'One\nTwo'],
+    ['<p>example.com?id=1&region=uk</p>', 'example.com?id=1&region=uk'],
+    ['[b:火の鳥 [Phoenix]|1|火の鳥 [Phoenix]|Osamu Tezuka]', '火の鳥 [Phoenix]'],
     ['&lt;b&gt; is a tag', '<b> is a tag'],
   ])('converts %j', (review, expectedText) => {
     expect(convertReviewToText(review)).toBe(expectedText);
@@ -20,10 +23,14 @@ describe('convertReviewToText', () => {
     expect(convertReviewToText(`Good${'<span>'.repeat(5000)}`)).toMatch(/^Good/);
   });
 
-  it.each(['I <3 it', '<sigh> Too long', 'If a<b and c>d', 'Q&A', '[a: first point]'])(
-    'keeps the plain text %j',
-    (review) => {
-      expect(convertReviewToText(review)).toBe(review);
-    },
-  );
+  it.each([
+    'I <3 it',
+    '<sigh> Too long',
+    'If a<b and c>d',
+    'Q&A',
+    'Pen&notebook',
+    '[a: first point]',
+  ])('keeps the plain text %j', (review) => {
+    expect(convertReviewToText(review)).toBe(review);
+  });
 });

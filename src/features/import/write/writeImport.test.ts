@@ -1,6 +1,7 @@
 import { findCurrentBook } from '@/database/bookReads';
+import { listShelves } from '@/database/shelfRepository';
 import { generateGoodreadsCsv } from '@dev/scenarios/generateGoodreadsCsv';
-import { buildBook, buildShelf } from '@tests/builders';
+import { buildBook, buildBooks, buildShelf } from '@tests/builders';
 import { importCsv, readFixture } from '@tests/csv/importCsv';
 import { dumpTables, expectAtomicWrite } from '@tests/faultInjection';
 import { createTestContext } from '@tests/testContext';
@@ -9,7 +10,7 @@ import { planImport } from '../plan/planImport';
 
 import { writeImport } from './writeImport';
 
-const LARGE_CSV = generateGoodreadsCsv({ rowCount: 500, seed: 1 });
+const LARGE_CSV = generateGoodreadsCsv({ rowCount: 700, seed: 1 });
 
 async function prepareImport(text: string) {
   const context = await createTestContext();
@@ -46,7 +47,7 @@ describe('writeImport', () => {
 
     const { addedCount, skippedRows } = await writeImport(context, { ...options, isPro: false });
 
-    expect([addedCount, skippedRows.length]).toEqual([30, 470]);
+    expect([addedCount, skippedRows.length]).toEqual([30, 670]);
   });
 
   it('adds exactly the rest when the same file is imported with Pro', async () => {
@@ -65,6 +66,15 @@ describe('writeImport', () => {
     const { books } = await importCsv('Title,Bookshelves\nEmma,classics', { context });
 
     expect(books[0].shelves).toEqual(['Classics']);
+  });
+
+  it('creates no shelf for a row over the free limit', async () => {
+    const context = await createTestContext({ books: buildBooks(29) });
+    const plan = await planImport(context, 'Title,Bookshelves\nEmma,classics\nWalden,nature');
+
+    await writeImport(context, { plan, dateOrder: 'dmy', isPro: false });
+
+    expect(await listShelves(context.database)).toMatchObject([{ name: 'classics' }]);
   });
 
   it('keeps the current book', async () => {

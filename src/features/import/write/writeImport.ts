@@ -1,4 +1,4 @@
-import { insertImportedBooks } from '@/database/importRepository';
+import { findOrCreateShelves, insertImportBatch } from '@/database/importRepository';
 import { countRows } from '@/database/rowCounts';
 import type { WriteContext } from '@/database/schema';
 import { getRemainingBookCapacity } from '@/domain/entitlement';
@@ -7,6 +7,7 @@ import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
 import {
   countUnreadableValues,
+  listShelfNames,
   type FailedRow,
   type ImportPlan,
   type NewRow,
@@ -16,10 +17,10 @@ import {
 import type { ImportEntry } from '../plan/readEntry';
 import type { DateOrder } from '../values/dates';
 
-import { buildImportedBook } from './buildImportedBook';
+import { buildImportBatch } from './buildImportBatch';
 
-const MAX_BATCH_ROW_COUNT = 200;
-const MAX_BATCH_TEXT_LENGTH = 50_000;
+const MAX_BATCH_ROW_COUNT = 600;
+const MAX_BATCH_TEXT_LENGTH = 80_000;
 
 interface WriteImportOptions extends Partial<TaskOptions> {
   plan: ImportPlan;
@@ -76,17 +77,20 @@ export async function writeImport(
   { database, clock, ids }: WriteContext,
   { plan, dateOrder, isPro, signal, onProgress }: WriteImportOptions,
 ): Promise<ImportSummary> {
-  const buildOptions = { ids, now: clock.getNow().toISOString(), dateOrder };
-
   const addedCount = await database.transaction().execute(async (transaction) => {
     const bookCount = await countRows(transaction, 'books');
     const rows = plan.newRows.slice(0, getRemainingBookCapacity({ isPro, bookCount }));
+    const shelfIdsByName = await findOrCreateShelves(
+      transaction,
+      { clock, ids },
+      listShelfNames(rows),
+    );
+    const buildOptions = { ids, now: clock.getNow().toISOString(), dateOrder, shelfIdsByName };
 
     let writtenCount = 0;
-    for (const batch of splitIntoBatches(rows)) {
-      const importedBooks = batch.map((entry) => buildImportedBook(entry, buildOptions));
-      await insertImportedBooks(transaction, { clock, ids, isPro }, importedBooks);
-      writtenCount += batch.length;
+    for (const entries of splitIntoBatches(rows)) {
+      await insertImportBatch(transaction, buildImportBatch(entries, buildOptions), { isPro });
+      writtenCount += entries.length;
       onProgress?.(writtenCount / rows.length);
       await yieldToEventLoop();
       signal?.throwIfAborted();
