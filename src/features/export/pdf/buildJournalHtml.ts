@@ -10,6 +10,7 @@ import type { TaskOptions } from '@/services/taskOptions';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
 import { createCoverRenderer, getThumbnailWidth } from './coverRenderer';
+import { createEntryLabels } from './entryLabels';
 import type { JournalLocale } from './journalLocale';
 import { renderBookEntry } from './renderBookEntry';
 import { renderDocument, type Chapter } from './renderDocument';
@@ -32,6 +33,7 @@ export async function buildJournalHtml(
   const { database, clock, locale } = context;
   const bookCount = await countRows(database, 'books');
   const covers = createCoverRenderer(context, getThumbnailWidth(await countCovers(database)));
+  const labels = createEntryLabels(locale);
   let renderedCount = 0;
 
   async function buildChapter(status: BookStatus): Promise<Chapter> {
@@ -42,7 +44,7 @@ export async function buildJournalHtml(
       for (const entry of await listJournalEntries(database, batchIds)) {
         signal.throwIfAborted();
         const coverHtml = await covers.renderCover(entry.book);
-        chapter.books.push({ coverHtml, entryHtml: renderBookEntry(locale, entry, coverHtml) });
+        chapter.books.push({ coverHtml, entryHtml: renderBookEntry(labels, entry, coverHtml) });
         onProgress(++renderedCount / bookCount);
       }
       await yieldToEventLoop();
