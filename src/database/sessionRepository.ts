@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { Book } from '@/domain/book';
 import { applyPageCount } from '@/domain/bookProgress';
 import type { DiaryEntry, DiaryFields, Session, SessionDraft } from '@/domain/session';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Book } from '@/domain/book';
-import { BOOK_ID, readJournal } from '@tests/bookContext';
-import { buildDiaryEntry, buildSession } from '@tests/builders';
-import { fillField, pickDate, pressControl } from '@tests/renderApp';
+import { BOOK_ID, createBookContext, readJournal } from '@tests/bookContext';
+import { buildBooks, buildDiaryEntry, buildSession } from '@tests/builders';
+import { fillField, pickDate, pressControl, renderApp } from '@tests/renderApp';
 import { renderBookDetail } from '@tests/renderBookDetail';
 import { failStatements } from '@tests/testContext';
 
@@ -100,6 +100,18 @@ describe('a manual session', () => {
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
+});
+
+it('stores a session above the free limit after Pro has lapsed', async () => {
+  const context = await createBookContext({}, { books: buildBooks(30) });
+  context.billing.control.setValue('lapsed');
+  await renderApp(context, `book/${BOOK_ID}`);
+  await pressControl('Log session');
+  await fillField('To page', '70');
+
+  await pressControl('Save session');
+
+  expect(await screen.findByRole('button', { name: 'Page 70 of 300' })).toBeOnTheScreen();
 });
 
 describe('a stored session', () => {
