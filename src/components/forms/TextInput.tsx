@@ -1,13 +1,11 @@
 import { clsx } from 'clsx';
-import type { ComponentPropsWithRef, ComponentRef, ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { getFontStyle, needsSystemFont } from '@/themes/fontStyles';
 import type { FontRole } from '@/themes/themes';
 import { useTheme } from '@/themes/ThemeScope';
-
-export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
 export interface TextInputProps extends ComponentPropsWithRef<typeof NativeTextInput> {
   /** The accessible name. */

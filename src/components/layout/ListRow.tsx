@@ -10,6 +10,7 @@ import { Icon, type IconData } from '@/components/Icon';
 import { ProBadge } from '@/components/ProBadge';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 py-2.5';
 
@@ -44,6 +45,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatList } = useLocalization();
+  const isLargeText = useIsLargeText();
   const accessibleName = formatList(
     [label, description, value, hasProBadge ? t('common.pro') : undefined].filter(
       (part) => part !== undefined,
@@ -53,18 +55,20 @@ export function ListRow({
   const content = (
     <>
       {startAccessory}
-      {icon && <Icon icon={icon} color={isDestructive ? 'destructive' : 'textSecondary'} />}
+      {icon && !isLargeText && (
+        <Icon icon={icon} color={isDestructive ? 'destructive' : 'textSecondary'} />
+      )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text
             font={isChecked ? 'strong' : 'regular'}
             color={isDestructive ? 'destructive' : 'text'}
-            className="shrink"
+            className="max-w-full shrink"
           >
             {label}
           </Text>
           {value !== undefined && (
-            <Text variant="caption" color="textSecondary" className="shrink">
+            <Text variant="caption" color="textSecondary" className="max-w-full shrink">
               {value}
             </Text>
           )}

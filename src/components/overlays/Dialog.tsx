@@ -40,6 +40,7 @@ export function Dialog({ title, message, cancelLabel, buttons, onCancel }: Dialo
           contentContainerClassName="gap-2 px-5 pb-2 pt-5"
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          persistentScrollbar
         >
           <Text ref={titleRef} role="heading" variant="heading" align="center" className="mt-1">
             {title}
@@ -56,6 +57,7 @@ export function Dialog({ title, message, cancelLabel, buttons, onCancel }: Dialo
           contentContainerClassName="gap-2 px-5 pb-5"
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          persistentScrollbar
         >
           {buttons.map((button) => (
             <Button key={button.label} {...button} />
