@@ -45,6 +45,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatList } = useLocalization();
+  // At large text sizes a long word needs the width of the icon and the chevron.
   const isLargeText = useIsLargeText();
   const accessibleName = formatList(
     [label, description, value, hasProBadge ? t('common.pro') : undefined].filter(
@@ -81,7 +82,9 @@ export function ListRow({
         )}
       </View>
       {isChecked && <Icon icon={Tick02Icon} color="brandText" />}
-      {hasChevron && <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" isDirectional />}
+      {hasChevron && !isLargeText && (
+        <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" isDirectional />
+      )}
     </>
   );
 
