@@ -160,6 +160,14 @@ describe('searchTitle', () => {
     expect(requests[0].headers['user-agent']).toBe('Deckle (books@example.com)');
   });
 
+  it('forbids an HTTP cache to store a lookup', async () => {
+    serveWorks([]);
+
+    await createClient().searchTitle('Emma', 'en');
+
+    expect(requests[0].headers['cache-control']).toBe('no-store');
+  });
+
   it('prefers the title, cover and ISBN of the edition', async () => {
     const edition = { title: 'The Trial', cover_i: 2, isbn: ['0141182903'] };
     serveWorks([{ title: 'Der Process', cover_i: 1, editions: { docs: [edition] } }]);

@@ -46,7 +46,8 @@ export function createOpenLibraryClient(options: OpenLibraryOptions): CatalogueC
     await rateLimiter.acquirePermit();
     signal.throwIfAborted();
     const response = await fetch(`${baseUrl}${path}?${new URLSearchParams(parameters)}`, {
-      headers: { Accept: 'application/json', 'User-Agent': userAgent },
+      // Without no-store, Android's HTTP cache keeps each lookup on disk.
+      headers: { Accept: 'application/json', 'Cache-Control': 'no-store', 'User-Agent': userAgent },
       // A stored cookie would let the server link one reader's lookups.
       credentials: 'omit',
       signal,

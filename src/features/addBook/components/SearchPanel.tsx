@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton } from '@/components/states/Skeleton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { collapseWhitespace } from '@/domain/text';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 import { useCatalogueLookup } from '../hooks/useCatalogueLookup';
 import { buildQueryParams, buildRecordParams } from '../newBookParams';
@@ -24,6 +25,7 @@ const SKELETON_BLOCK_HEIGHTS = [104, 104, 104, 104];
 export function SearchPanel(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { isPending, records, startLookup } = useCatalogueLookup();
   const [text, setText] = useState('');
   const query = collapseWhitespace(text);
@@ -41,8 +43,9 @@ export function SearchPanel(): ReactNode {
     <>
       <TextField
         label={t('addBook.searchField')}
-        isLabelHidden
-        placeholder={t('addBook.searchField')}
+        // A label wraps at large text sizes. A placeholder is clipped.
+        isLabelHidden={!isLargeText}
+        placeholder={isLargeText ? undefined : t('addBook.searchField')}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitQuery}

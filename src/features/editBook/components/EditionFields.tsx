@@ -20,7 +20,7 @@ export function EditionFields({ control }: BookFieldProps): ReactNode {
       {/* Labels in different scripts differ in height. In their own row, they keep the inputs level. */}
       {isRow && (
         <View className="flex-row items-center gap-3">
-          <Text variant="overline" color="textSecondary" className="w-1/3">
+          <Text variant="overline" color="textSecondary" className="w-2/5">
             {pageCountLabel}
           </Text>
           <Text variant="overline" color="textSecondary" className="flex-1">
@@ -35,7 +35,7 @@ export function EditionFields({ control }: BookFieldProps): ReactNode {
           label={pageCountLabel}
           isLabelHidden={isRow}
           inputMode="numeric"
-          className={clsx(isRow && 'w-1/3')}
+          className={clsx(isRow && 'w-2/5')}
         />
         {/* Not the numeric keypad: an ISBN-10 can end in X. */}
         <FormTextField

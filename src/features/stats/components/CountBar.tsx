@@ -6,7 +6,7 @@ import { Icon, type IconData } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { useFontScale, useIsLargeText } from '@/themes/useFontScale';
+import { useFontScale } from '@/themes/useFontScale';
 
 const DIGIT_WIDTH = 10;
 
@@ -16,19 +16,27 @@ interface CountBarProps extends Pick<ViewProps, 'accessible' | 'role' | 'aria-la
   count: number;
   /** The count that fills the bar. */
   maxCount: number;
+  /** Puts the label on its own line. */
+  isStacked: boolean;
 }
 
-/** One row of a horizontal bar chart. At large text sizes the label has its own line. */
-export function CountBar({ label, icon, count, maxCount, ...props }: CountBarProps): ReactNode {
+/** One row of a horizontal bar chart. */
+export function CountBar({
+  label,
+  icon,
+  count,
+  maxCount,
+  isStacked,
+  ...props
+}: CountBarProps): ReactNode {
   const { formatNumber } = useLocalization();
-  const isLargeText = useIsLargeText();
   const countWidth = formatNumber(maxCount).length * DIGIT_WIDTH * useFontScale();
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3" {...props}>
-      <View className={clsx('flex-row items-center gap-2', isLargeText ? 'w-full' : 'w-[38%]')}>
+      <View className={clsx('flex-row items-center gap-2', isStacked ? 'w-full' : 'w-[38%]')}>
         {icon && <Icon icon={icon} size={20} color="accent" />}
-        <Text variant="caption" className="flex-1">
+        <Text variant="caption" className="min-w-0 flex-1">
           {label}
         </Text>
       </View>

@@ -46,6 +46,7 @@ export function GoalCard({ stats, isCurrentYear }: GoalCardProps): ReactNode {
           <Button
             label={targetBooks === null ? t('goal.set') : t('goal.change')}
             variant="link"
+            labelAlign="start"
             onPress={() => setIsEditing(true)}
             className="-mb-3 -mt-1.5 self-start"
           />

@@ -7,6 +7,8 @@ import { Text } from '@/components/Text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useIsLargeText } from '@/themes/useFontScale';
 
+import { listMonthLabels } from '../monthLabels';
+
 import { CountBar } from './CountBar';
 import { MonthBars } from './MonthBars';
 
@@ -23,7 +25,9 @@ export function MonthChart({
   onSelectMonth,
 }: MonthChartProps): ReactNode {
   const { t } = useTranslation();
-  const { formatList, formatMonth } = useLocalization();
+  const localization = useLocalization();
+  const { formatList, formatMonth } = localization;
+  const monthLabels = listMonthLabels(localization);
   const isLargeText = useIsLargeText();
 
   function getButtonProps(count: number, monthIndex: number): PressableProps {
@@ -40,6 +44,7 @@ export function MonthChart({
         count > 0 && (
           <Pressable key={monthIndex} {...getButtonProps(count, monthIndex)}>
             <CountBar
+              isStacked
               label={formatMonth(monthIndex, 'wide')}
               count={count}
               maxCount={Math.max(...monthlyCounts)}
@@ -60,7 +65,7 @@ export function MonthChart({
             className="flex-1 justify-end rounded-cover active:bg-chart/15"
           >
             <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>
-              {formatMonth(monthIndex, 'narrow')}
+              {monthLabels[monthIndex]}
             </Text>
           </Pressable>
         ))}

@@ -7,12 +7,26 @@ import { Pressable } from '@/components/controls/Pressable';
 import { Icon, type IconData } from '@/components/Icon';
 import { CARD_CLASSES } from '@/components/layout/Card';
 import { ProBadge } from '@/components/ProBadge';
-import { Text } from '@/components/Text';
+import { Text, TextSpan } from '@/components/Text';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useProGate } from '@/queries/useProGate';
 
 const TILE_CLASSES = clsx(CARD_CLASSES, 'grow px-4 pb-3 pt-2.5');
 const NO_DATA_SYMBOL = '–';
+const WORD_PATTERN = /([\p{L}\p{M}]+)/u;
+
+/** Sets the unit in `value` smaller than its number, so that a long unit fits the tile. */
+function renderValue(value: string): ReactNode {
+  return value.split(WORD_PATTERN).map((part, index) =>
+    WORD_PATTERN.test(part) ? (
+      <TextSpan key={index} className="text-subheading">
+        {part}
+      </TextSpan>
+    ) : (
+      part
+    ),
+  );
+}
 
 interface StatTileProps {
   label: string;
@@ -32,7 +46,7 @@ export function StatTile({ label, value, period }: StatTileProps): ReactNode {
   return (
     <View accessible role="group" aria-label={formatList(nameParts)} className={TILE_CLASSES}>
       <Text variant="headline" color={value === null ? 'textSecondary' : 'text'}>
-        {value ?? NO_DATA_SYMBOL}
+        {renderValue(value ?? NO_DATA_SYMBOL)}
       </Text>
       <Text variant="caption" color="textSecondary">
         {label}
