@@ -1,8 +1,8 @@
 import type { TourContext } from './tours/tour';
 
-/** Captures the task that `startTask` starts, by deferring its zero-delay timeouts meanwhile. */
+/** Captures the task that `startTask` starts, by suspending it at `yieldToEventLoop`. */
 export async function captureRunningTask(
-  { page, captureState }: TourContext,
+  { page, t, captureState }: TourContext,
   stateName: string,
   startTask: () => Promise<void>,
 ) {
@@ -10,7 +10,8 @@ export async function captureRunningTask(
     const originalSetTimeout = window.setTimeout;
     const deferredCallbacks: (() => void)[] = [];
     window.setTimeout = (callback, delayMs, ...parameters) => {
-      if (delayMs !== 0) return originalSetTimeout(callback, delayMs, ...parameters);
+      const isTaskYield = new Error().stack.includes('yieldToEventLoop');
+      if (!isTaskYield) return originalSetTimeout(callback, delayMs, ...parameters);
       deferredCallbacks.push(callback);
       return 0;
     };
@@ -20,7 +21,7 @@ export async function captureRunningTask(
     };
   });
   await startTask();
-  await page.getByRole('progressbar').waitFor();
+  await page.getByRole('button', { name: t('common.cancel') }).waitFor();
   await captureState(stateName);
   await resumeHandle.evaluate((resumeTask) => resumeTask());
 }

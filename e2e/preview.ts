@@ -15,3 +15,16 @@ export function findControl(page: Page, role: Role, name: string): Locator {
   const escapedName = name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
   return page.getByRole(role, { name: new RegExp(`^${escapedName}`) }).last();
 }
+
+/** Presses the button `buttonName` and answers its file chooser with `file`. */
+export async function pickFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; buffer: Buffer },
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    findControl(page, 'button', buttonName).click(),
+  ]);
+  await fileChooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+}

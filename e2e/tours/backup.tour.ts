@@ -1,14 +1,9 @@
 import { readFileSync } from 'node:fs';
 
 import { captureRunningTask } from '../captureRunningTask';
+import { pickFile } from '../preview';
 
 import type { TourContext } from './tour';
-
-async function pickBackup({ page, t, pressControl }: TourContext, name: string, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(t('restore.start'));
-  await (await fileChooser).setFiles({ name, mimeType: 'application/zip', buffer });
-}
 
 export default async function visitBackup(context: TourContext) {
   const { page, t, openApp, pressControl, captureState } = context;
@@ -24,12 +19,15 @@ export default async function visitBackup(context: TourContext) {
   await captureState('created');
   await page.getByText(t('backup.created')).first().waitFor({ state: 'hidden' });
 
-  await pickBackup(context, download.suggestedFilename(), archive.subarray(0, 1000));
+  await pickFile(page, t('restore.start'), {
+    name: download.suggestedFilename(),
+    buffer: archive.subarray(0, 1000),
+  });
   await page.getByText(t('restore.unchanged')).waitFor();
   await captureState('refused');
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 
-  await pickBackup(context, download.suggestedFilename(), archive);
+  await pickFile(page, t('restore.start'), { name: download.suggestedFilename(), buffer: archive });
   await page.getByText(t('restore.settingsNote')).waitFor();
   await captureState('preview');
   await pressControl(t('restore.action'));

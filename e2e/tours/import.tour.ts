@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { generateGoodreadsCsv } from '@dev/scenarios/generateGoodreadsCsv';
+
+import { captureRunningTask } from '../captureRunningTask';
+import { pickFile } from '../preview';
 
 import type { TourContext } from './tour';
 
@@ -17,34 +18,12 @@ Cranford,Elizabeth Gaskell,9.78E+12,########,read
 Pamela, or Virtue Rewarded,Samuel Richardson,,,read
 Cranford,Elizabeth Gaskell,,,read`;
 
-/** Stops the timers on which the importer yields, so that a transient step stays on the screen. */
-async function suspendYields(page: Page) {
-  const suspension = await page.evaluateHandle(`(() => {
-    const originalSetTimeout = window.setTimeout;
-    const callbacks = [];
-    window.setTimeout = (callback, delayMs, ...args) =>
-      delayMs === 0 ? -callbacks.push(callback) : originalSetTimeout(callback, delayMs, ...args);
-    return {
-      resumeYields() {
-        window.setTimeout = originalSetTimeout;
-        callbacks.forEach((callback) => callback());
-      },
-    };
-  })()`);
-  return () => suspension.evaluate((handle) => handle.resumeYields());
-}
-
 export default async function visitImport(context: TourContext) {
   const { page, t, openApp, pressControl, captureState } = context;
 
-  async function pickFile(buttonLabel: string, text: string) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressControl(buttonLabel);
-    await (
-      await fileChooser
-    ).setFiles({
+  function pickCsv(buttonName: string, text: string) {
+    return pickFile(page, buttonName, {
       name: 'goodreads_library_export.csv',
-      mimeType: 'text/csv',
       buffer: Buffer.from(text),
     });
   }
@@ -57,27 +36,25 @@ export default async function visitImport(context: TourContext) {
   await openApp('/settings', { billing: 'active' });
   await pressControl(t('settings.importCsv'));
   await captureState('pick');
-  await pickFile(t('import.chooseFile'), 'Date,Amount\n2025-01-02,12.50');
+  await pickCsv(t('import.chooseFile'), 'Date,Amount\n2025-01-02,12.50');
   await captureWithText('refused', t('import.refusal.noTitleColumn'));
 
-  await pickFile(t('import.chooseAnotherFile'), ['Title,Author', ...SAMPLE_DUPLICATES].join('\n'));
+  await pickCsv(t('import.chooseAnotherFile'), ['Title,Author', ...SAMPLE_DUPLICATES].join('\n'));
   await captureWithText('nothing-new', t('import.alreadyInLibrary'));
 
-  const resumeReading = await suspendYields(page);
-  await pickFile(t('import.chooseAnotherFile'), GOODREADS_CSV);
-  await captureWithText('reading', t('import.readingFile'));
-  await resumeReading();
+  await captureRunningTask(context, 'reading', () =>
+    pickCsv(t('import.chooseAnotherFile'), GOODREADS_CSV),
+  );
   await captureWithText('preview', t('import.newShelves'));
 
-  const resumeImport = await suspendYields(page);
-  await pressControl(t('import.importBooks', { count: NEW_BOOK_COUNT }));
-  await captureWithText('importing', t('import.importing'));
-  await resumeImport();
+  await captureRunningTask(context, 'importing', () =>
+    pressControl(t('import.importBooks', { count: NEW_BOOK_COUNT })),
+  );
   await captureWithText('summary', t('import.addedCaption', { count: NEW_BOOK_COUNT }));
 
   await pressControl(t('common.done'));
   await pressControl(t('settings.importCsv'));
-  await pickFile(t('import.chooseFile'), RESAVED_CSV);
+  await pickCsv(t('import.chooseFile'), RESAVED_CSV);
   await captureWithText('date-question', t('import.dateOrder.dmy'));
   await page.getByRole('radio', { name: t('import.dateOrder.dmy') }).click();
   await pressControl(t('import.importBooks', { count: 2 }));
@@ -85,6 +62,6 @@ export default async function visitImport(context: TourContext) {
 
   await openApp('/settings', { scenario: 'empty', billing: 'free' });
   await pressControl(t('settings.importCsv'));
-  await pickFile(t('import.chooseFile'), GOODREADS_CSV);
+  await pickCsv(t('import.chooseFile'), GOODREADS_CSV);
   await captureWithText('over-limit', t('import.importAllWithPro'));
 }

@@ -70,6 +70,7 @@ export function NotesSection({ book }: { book: Book }): ReactNode {
             icon={PencilEdit02Icon}
             variant="link"
             onPress={() => setIsEditing(true)}
+            labelAlign="start"
             className="self-start"
           />
         </Card>

@@ -63,6 +63,7 @@ export function LocationField({ value, onChange }: LocationFieldProps): ReactNod
         variant="link"
         isBusy={locationMutation.isPending}
         onPress={locationMutation.mutate}
+        labelAlign="start"
         className="self-start"
       />
       {outcome !== undefined && outcome !== 'located' && (
