@@ -127,6 +127,7 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     './plugins/withWatchStrings',
+    './plugins/withIosSourceMap',
     './plugins/withAndroidBackupRules',
     './plugins/withAndroidWidgetRefresh',
     './plugins/withoutMlKitMetrics',

@@ -34,11 +34,12 @@ export function checkIosProject(prebuildDirectory: string): void {
   }
 
   const infoPlist = readPlist('Deckle/Info.plist');
+  const project = IOSConfig.XcodeUtils.getPbxproj(prebuildDirectory);
   const projectText = readText('Deckle.xcodeproj/project.pbxproj');
   const linkedModules = listAppleModules();
+  const subscribers = linkedModules.flatMap((module) => module.appDelegateSubscribers);
 
   runCheck('ios: has the app, watch and widget targets', () => {
-    const project = IOSConfig.XcodeUtils.getPbxproj(prebuildDirectory);
     const targetNames = IOSConfig.Target.getNativeTargets(project).map(([, { name }]) => name);
     assert.deepEqual(targetNames.sort(), ['Deckle', 'DeckleWatch', 'ExpoWidgetsTarget']);
   });
@@ -61,8 +62,11 @@ export function checkIosProject(prebuildDirectory: string): void {
   });
 
   runCheck('ios: activates the watch link at launch', () => {
-    const subscribers = linkedModules.flatMap((module) => module.appDelegateSubscribers);
     assert.ok(subscribers.includes('WatchLinkAppDelegateSubscriber'));
+  });
+
+  runCheck('ios: disables cookies and the URL cache at launch', () => {
+    assert.ok(subscribers.includes('NetworkPrivacyAppDelegateSubscriber'));
   });
 
   runCheck('ios: generates the watch and widget gallery strings', () => {
@@ -91,6 +95,14 @@ export function checkIosProject(prebuildDirectory: string): void {
       assert.deepEqual(reasons.sort(), ['1C8F.1', '35F9.1', 'C617.1', 'CA92.1', 'E174.1']);
     },
   );
+
+  runCheck('ios: a release build moves the debug information to a source map', () => {
+    const configuration = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, {
+      targetName: 'Deckle',
+      buildConfiguration: 'Release',
+    });
+    assert.ok(configuration?.buildSettings.SOURCEMAP_FILE);
+  });
 
   runCheck('ios: has no over-the-air updates', () => {
     assert.equal(readPlist('Deckle/Supporting/Expo.plist').EXUpdatesEnabled, false);
