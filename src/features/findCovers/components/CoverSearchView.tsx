@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Notice } from '@/components/states/Notice';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useIsLargeText } from '@/themes/useFontScale';
 
 import { useCoverSearch } from '../hooks/useCoverSearch';
 
@@ -48,8 +49,15 @@ export function CoverSearchView({ candidateCount, previewBookIds }: CoverSearchS
     }
   }
 
+  // At large text sizes the privacy notice is out of view, and a fixed Start button would bypass it.
+  const isActionInline = useIsLargeText() && status === 'ready';
+
   return (
-    <StackScreen title={t('settings.findCovers')} exit="back" footer={renderAction()}>
+    <StackScreen
+      title={t('settings.findCovers')}
+      exit="back"
+      footer={!isActionInline && renderAction()}
+    >
       {status === 'running' && <WakeLock />}
       <EmptyState
         illustration={<CoverPreviewRow bookIds={previewBookIds} />}
@@ -64,6 +72,7 @@ export function CoverSearchView({ candidateCount, previewBookIds }: CoverSearchS
         {status === 'done' && progress.failedDownloadCount > 0 && (
           <Notice message={t('findCovers.downloadsFailed')} />
         )}
+        {isActionInline && renderAction()}
       </EmptyState>
     </StackScreen>
   );

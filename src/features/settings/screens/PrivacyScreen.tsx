@@ -34,6 +34,7 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDetails } = useLocalization();
 
+  // The cards are focusable so that a hardware keyboard can scroll the screen.
   return (
     <StackScreen title={t('privacy.title')} exit="back">
       <EmptyState
@@ -42,7 +43,7 @@ export function PrivacyScreen(): ReactNode {
         message={t('privacy.summary')}
       />
       <Section title={t('privacy.networkSection')}>
-        <Card className="gap-5">
+        <Card tabIndex={0} className="gap-5">
           {NETWORK_REQUESTS.map(({ name, icon, hosts }) => (
             <IconParagraph
               key={name}
@@ -58,7 +59,7 @@ export function PrivacyScreen(): ReactNode {
         </Text>
       </Section>
       <Section title={t('privacy.deviceSection')}>
-        <Card className="gap-5">
+        <Card tabIndex={0} className="gap-5">
           {DEVICE_TOPICS.map(({ name, icon }) => (
             <IconParagraph
               key={name}
