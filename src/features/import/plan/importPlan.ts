@@ -49,7 +49,11 @@ export function countRowsByStatus(rows: NewRow[]): Record<BookStatus, number> {
 
 /** Returns the distinct shelf names of `rows`, in file order. */
 export function listShelfNames(rows: NewRow[]): string[] {
-  return [...new Set(rows.flatMap(({ entry }) => entry.shelfNames))];
+  const names = new Set<string>();
+  for (const { entry } of rows) {
+    for (const name of entry.shelfNames) names.add(name);
+  }
+  return [...names];
 }
 
 export function countUnreadableValues(rows: NewRow[]): UnreadableCounts {

@@ -19,8 +19,8 @@ import type { DateOrder } from '../values/dates';
 
 import { buildImportBatch } from './buildImportBatch';
 
-const MAX_BATCH_ROW_COUNT = 600;
-const MAX_BATCH_TEXT_LENGTH = 80_000;
+const MAX_BATCH_ROW_COUNT = 400;
+const MAX_BATCH_TEXT_LENGTH = 50_000;
 
 interface WriteImportOptions extends Partial<TaskOptions> {
   plan: ImportPlan;
@@ -86,6 +86,7 @@ export async function writeImport(
       listShelfNames(rows),
     );
     const buildOptions = { ids, now: clock.getNow().toISOString(), dateOrder, shelfIdsByName };
+    await yieldToEventLoop();
 
     let writtenCount = 0;
     for (const entries of splitIntoBatches(rows)) {
