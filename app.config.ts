@@ -127,7 +127,7 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     './plugins/withWatchStrings',
-    './plugins/withIosSourceMap',
+    './plugins/withReleaseBundleOptions',
     './plugins/withAndroidBackupRules',
     './plugins/withAndroidWidgetRefresh',
     './plugins/withoutMlKitMetrics',

@@ -83,6 +83,11 @@ export async function checkAndroidProject(prebuildDirectory: string): Promise<vo
     assert.match(properties, /^expo\.camera\.document-scanner-enabled=false$/m);
   });
 
+  runCheck('android: a release build minifies the JavaScript', () => {
+    const buildScript = readFileSync(path.join(androidDirectory, 'app/build.gradle'), 'utf8');
+    assert.match(buildScript, /^ +extraPackagerArgs = \["--minify", "true"\]$/m);
+  });
+
   runCheck('android: has no over-the-air updates', () => {
     assert.equal(
       getMainApplicationMetaDataValue(manifest, 'expo.modules.updates.ENABLED'),

@@ -35,6 +35,10 @@ export function checkIosProject(prebuildDirectory: string): void {
 
   const infoPlist = readPlist('Deckle/Info.plist');
   const project = IOSConfig.XcodeUtils.getPbxproj(prebuildDirectory);
+  const releaseSettings = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, {
+    targetName: 'Deckle',
+    buildConfiguration: 'Release',
+  })?.buildSettings;
   const projectText = readText('Deckle.xcodeproj/project.pbxproj');
   const linkedModules = listAppleModules();
   const subscribers = linkedModules.flatMap((module) => module.appDelegateSubscribers);
@@ -97,11 +101,11 @@ export function checkIosProject(prebuildDirectory: string): void {
   );
 
   runCheck('ios: a release build moves the debug information to a source map', () => {
-    const configuration = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, {
-      targetName: 'Deckle',
-      buildConfiguration: 'Release',
-    });
-    assert.ok(configuration?.buildSettings.SOURCEMAP_FILE);
+    assert.ok(releaseSettings?.SOURCEMAP_FILE);
+  });
+
+  runCheck('ios: a release build minifies the JavaScript', () => {
+    assert.equal(releaseSettings?.EXTRA_PACKAGER_ARGS, '"--minify true"');
   });
 
   runCheck('ios: has no over-the-air updates', () => {

@@ -35,8 +35,8 @@ function readSourcePaths(sourceMapPath: string): string[] {
 }
 
 /**
- * Compiles the production entry with the commands of the Xcode and Gradle release builds.
- * `expo export` is no substitute: it minifies the JavaScript, and those builds do not.
+ * Compiles the production entry with the commands of the Xcode and Gradle release builds, as
+ * plugins/withReleaseBundleOptions.js configures them.
  */
 export function buildReleaseBundle(platform: Platform, outputDirectory: string): ReleaseBundle {
   const scriptPath = path.join(outputDirectory, 'index.js');
@@ -49,7 +49,7 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
     '--entry-file=index.ts',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
