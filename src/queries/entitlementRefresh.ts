@@ -39,6 +39,8 @@ export async function restorePurchases(
   cache: Stores['entitlement'],
 ): Promise<RestoreOutcome> {
   try {
+    // Offline, StoreKit reports a restore as cancelled.
+    if (!(await services.connectivity.isConnected())) return 'unreachable';
     if ((await services.billing.restore()) === 'cancelled') return 'cancelled';
     return (await refreshEntitlement(services, cache)) ? 'restored' : 'nothingToRestore';
   } catch (error) {

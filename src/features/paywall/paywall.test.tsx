@@ -105,6 +105,15 @@ describe('Paywall', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('says that the store is unreachable for an offline restore', async () => {
+    const { connectivity } = await openPaywall('free');
+    connectivity.control.setValue('offline');
+
+    await pressControl('Restore');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t reach the store/);
+  });
+
   it('says when there is nothing to restore', async () => {
     await openPaywall('free');
 
