@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
-const SLICE_DURATION_MS = 40;
+const SLICE_DURATION_MS = 20;
 
 interface TimeSliceOptions {
   signal?: AbortSignal;
