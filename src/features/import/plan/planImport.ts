@@ -91,6 +91,7 @@ export async function planImport(
   await visitInTimeSlices(newRows, applyShelfNames, { signal });
 
   const newShelfNames = await listNewShelfNames(database, listShelfNames(newRows));
+  await yieldToEventLoop();
 
   return {
     rowCount: newRows.length + skippedRows.length + failedRows.length,

@@ -19,7 +19,7 @@ import type { DateOrder } from '../values/dates';
 
 import { buildImportBatch } from './buildImportBatch';
 
-const MAX_BATCH_ROW_COUNT = 400;
+const MAX_BATCH_ROW_COUNT = 250;
 const MAX_BATCH_TEXT_LENGTH = 50_000;
 
 interface WriteImportOptions extends Partial<TaskOptions> {
