@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Pressable, TextInput } from 'react-native';
 
 import { buildSampleLibrary } from '@dev/scenarios/sampleLibrary';
